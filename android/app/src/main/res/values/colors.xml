@@ -1,0 +1,3 @@
+<resources>
+    <color name="night">#0B1016</color>
+</resources>
