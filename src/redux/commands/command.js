@@ -1,0 +1,53 @@
+import { COLLECTIONS, referenceProblem, sameValue } from '../rules/collections';
+import { localDay } from '../rules/dates';
+import { refusal } from '../rules/refusal';
+import { recordProblem } from '../rules/schemas';
+import { workshopStored } from '../workshopSlice';
+
+/** A thunk that updates Redux only after `change` has reached storage. */
+export const storageFirst = (change) => async (dispatch, getState, services) => {
+  const result = await change(services);
+  const workshop = services.repository.snapshot();
+  if (workshop && workshop !== getState().workshop) dispatch(workshopStored(workshop));
+  return result;
+};
+
+/** Makes a command from `run(records, input, { now, today, newId })`, which runs at its turn. */
+export const command = (run) => (input) =>
+  storageFirst(({ repository, newId, clock }) =>
+    repository.transact((records) => {
+      const time = clock();
+      return run(records, input, { now: time.toISOString(), today: localDay(time), newId });
+    }),
+  );
+
+export function existing(records, collection, key) {
+  const record = records.get(collection, key);
+  if (!record) throw refusal(`This ${COLLECTIONS[collection].noun} no longer exists.`);
+  return record;
+}
+
+/** Refuses a record that a backup could not restore. */
+export function saveChecked(records, collection, record) {
+  const problem =
+    recordProblem(collection, record) ?? referenceProblem(collection, record, records.get);
+  if (problem) throw refusal(`Not saved: ${problem}.`);
+  records.save(collection, record);
+}
+
+/**
+ * Saves a form's fields. A form for a new record knows its id from the start, so a second
+ * tap on Save finds the record there and changes nothing.
+ */
+export function saveForm(records, collection, { id, isNew, fields }, { ifNew, ifChanged } = {}) {
+  const current = isNew ? records.get(collection, id) : existing(records, collection, id);
+  if (current && Object.keys(fields).every((name) => sameValue(current[name], fields[name])))
+    return;
+  saveChecked(records, collection, { ...(current ?? { id, ...ifNew }), ...fields, ...ifChanged });
+}
+
+/** Empties `cleared` fields in each of the records, once each. */
+export function unlink(records, collection, linked, cleared) {
+  const emptied = Object.fromEntries(cleared.map((field) => [field, null]));
+  new Set(linked).forEach((record) => records.save(collection, { ...record, ...emptied }));
+}

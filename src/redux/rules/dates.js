@@ -1,0 +1,74 @@
+const DAY = /^(\d{4})-(\d{2})-(\d{2})$/;
+const INSTANT =
+  /^(\d{4}-\d{2}-\d{2})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+const FIRST_YEAR = 1900;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+const partsOf = (day) => day.split('-').map(Number);
+
+/** The calendar day on the user's wall at that moment, as YYYY-MM-DD. */
+export const localDay = (date) =>
+  `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+
+/** The user's wall clock at that moment, as YYYY-MM-DDTHH:MM. */
+export const localMinute = (date) =>
+  `${localDay(date)}T${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+
+/** Noon, because some zones skip midnight when their clocks change. */
+export function noonOf(day) {
+  const [year, month, date] = partsOf(day);
+  return new Date(year, month - 1, date, 12);
+}
+
+export function isDay(text) {
+  if (!DAY.test(text)) return false;
+  const [year, month, date] = partsOf(text);
+  const rolled = new Date(Date.UTC(year, month - 1, date));
+  return year >= FIRST_YEAR && rolled.getUTCMonth() === month - 1 && rolled.getUTCDate() === date;
+}
+
+/** In UTC with milliseconds, so that instants sort as text. */
+export const canonicalInstant = (text) => new Date(text).toISOString();
+
+export function isInstant(text) {
+  const day = INSTANT.exec(text)?.[1];
+  return Boolean(day) && isDay(day) && isDay(canonicalInstant(text).slice(0, 10));
+}
+
+// Building a formatter is slow on Hermes, so each is kept. It is fixed to UTC and handed
+// wall-clock time, which stays right when the phone changes zone.
+function wallClockFormatter(options) {
+  let formatter;
+  return (text) => {
+    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    return formatter.format(new Date(`${text}:00Z`));
+  };
+}
+
+const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' };
+const showDay = wallClockFormatter(DAY_PARTS);
+const showMinute = wallClockFormatter({ ...DAY_PARTS, hour: 'numeric', minute: '2-digit' });
+
+export const formatDay = (day) => showDay(`${day}T12:00`);
+export const formatDayOf = (instant) => formatDay(localDay(new Date(instant)));
+export const formatInstant = (instant) => showMinute(localMinute(new Date(instant)));
+
+// What a date field needs to know about the kind of value that it edits.
+
+export const DAY_KIND = {
+  mode: 'date',
+  toDate: noonOf,
+  fromDate: localDay,
+  format: formatDay,
+  toWallClock: (day) => day,
+  fromWallClock: (day) => day,
+};
+
+export const INSTANT_KIND = {
+  mode: 'datetime',
+  toDate: (instant) => new Date(instant),
+  fromDate: (date) => date.toISOString(),
+  format: formatInstant,
+  toWallClock: (instant) => localMinute(new Date(instant)),
+  fromWallClock: canonicalInstant,
+};

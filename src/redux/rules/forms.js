@@ -1,0 +1,68 @@
+import { formatNumber } from './numbers';
+import { isRefusal } from './refusal';
+import { fieldProblem } from './schemas';
+import { capitalise } from './text';
+import { parseLengthFt, parseNumber } from './typedNumber';
+import { fromStoredUnit, toStoredUnit } from './units';
+
+// A codec turns a stored value into what a control shows (`show`) and back (`read`).
+
+export const textCodec = { show: (value) => value ?? '', read: (typed) => typed.trim() || null };
+
+export const choiceCodec = { show: (value) => value ?? '', read: (chosen) => chosen || null };
+
+export const checkCodec = { show: Boolean, read: Boolean };
+
+const showNumber = (value) => (value == null ? '' : formatNumber(value));
+
+export const numberCodec = (unit) => ({
+  show: showNumber,
+  read: (typed) => parseNumber(typed, unit),
+});
+
+/** For a number whose unit is chosen in another field of the same form. */
+export const numberWithUnitCodec = (unitField) => ({
+  show: showNumber,
+  read: (typed, inputs) => parseNumber(typed, inputs[unitField]),
+});
+
+const showIn = (unit) => (value) =>
+  value == null ? '' : formatNumber(fromStoredUnit(value, unit), 3);
+
+export const lengthCodec = (unit) => ({
+  show: showIn(unit),
+  read: (typed) => parseLengthFt(typed, unit),
+});
+
+export const pressureCodec = (unit) => ({
+  show: showIn(unit),
+  read(typed) {
+    const pressure = parseNumber(typed, unit);
+    return pressure && toStoredUnit(pressure, unit);
+  },
+});
+
+export const inputsOf = (codecs, record) =>
+  Object.fromEntries(Object.keys(codecs).map((name) => [name, codecs[name].show(record[name])]));
+
+/**
+ * A form's inputs as record fields, and a message for each that is wrong. An input left as it
+ * was shown keeps the stored value, so rounding for display never reaches the record.
+ */
+export function readForm({ collection, codecs, record }, inputs) {
+  const fields = {};
+  const errors = {};
+  for (const [name, codec] of Object.entries(codecs)) {
+    try {
+      const isUntouched = inputs[name] === codec.show(record[name]);
+      const value = isUntouched ? record[name] : codec.read(inputs[name], inputs);
+      const problem = fieldProblem(collection, name, value);
+      if (problem) errors[name] = capitalise(problem);
+      else if (value !== undefined) fields[name] = value;
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      errors[name] = error.message;
+    }
+  }
+  return { fields, errors };
+}

@@ -1,0 +1,8 @@
+export const isOpenLeak = (entry) => entry.leakDetected && !entry.leakResolved;
+
+export const filterEntries = (entries, { type, leaksOnly }) =>
+  type || leaksOnly
+    ? entries.filter(
+        (entry) => (!type || entry.type === type) && (!leaksOnly || entry.leakDetected),
+      )
+    : entries;

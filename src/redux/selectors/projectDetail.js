@@ -1,0 +1,61 @@
+import { differencesBetween, reasonToRecheckMaximum } from '../rules/differences';
+import { glassOf } from '../rules/library';
+import { hardwareOrder, newestEntryFirst, newestProjectFirst } from '../rules/order';
+import { earlierBuilds } from '../rules/ratings';
+import { inLayoutOrder } from '../rules/segments';
+import { get, where } from '../storage/lookup';
+import { createSelector, selectWorkshop } from './workshop';
+
+const segmentsOf = (workshop, projectId) =>
+  inLayoutOrder(where(workshop, 'segments', 'projectId', projectId));
+
+export const selectSegmentsOf = createSelector([selectWorkshop, (state, id) => id], segmentsOf);
+
+function buildOf(workshop, project) {
+  const withHardware = (part) => ({
+    ...part,
+    hardware: get(workshop, 'hardware', part.hardwareId),
+  });
+  return {
+    project,
+    segments: segmentsOf(workshop, project.id).map((segment) => ({
+      ...withHardware(segment),
+      tube: get(workshop, 'tubes', segment.tubeId),
+    })),
+    links: where(workshop, 'projectHardware', 'projectId', project.id)
+      .map(withHardware)
+      .sort((a, b) => hardwareOrder(a.hardware, b.hardware)),
+  };
+}
+
+function originOf(workshop, build) {
+  const project = get(workshop, 'projects', build.project.sourceProjectId);
+  if (!project) return null;
+  const source = buildOf(workshop, project);
+  return {
+    project,
+    differences: differencesBetween(source, build),
+    recheckReason: reasonToRecheckMaximum(source, build),
+  };
+}
+
+function detailOf(workshop, id) {
+  const project = get(workshop, 'projects', id);
+  if (!project) return null;
+  const build = buildOf(workshop, project);
+  const onSameKv = where(workshop, 'projects', 'transformerKv', project.transformerKv);
+  return {
+    ...build,
+    entries: where(workshop, 'serviceEntries', 'projectId', id).sort(newestEntryFirst),
+    origin: originOf(workshop, build),
+    repeats: where(workshop, 'projects', 'sourceProjectId', id).sort(newestProjectFirst),
+    earlier: earlierBuilds(project, onSameKv).map((other) => ({
+      project: other,
+      glass: glassOf(buildOf(workshop, other).segments),
+    })),
+  };
+}
+
+/** A selector of all that a project's screen shows; null once the project is deleted. */
+export const createProjectDetailSelector = (id) =>
+  createSelector([selectWorkshop], (workshop) => detailOf(workshop, id));

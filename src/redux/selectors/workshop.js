@@ -1,0 +1,27 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/collections';
+import { count, get, cachedByIdentity } from '../storage/lookup';
+
+/** Remembers only the last result. The default memoiser would keep one for every search typed. */
+export const createSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+});
+
+export const selectWorkshop = (state) => state.workshop;
+export const selectIsReady = (state) => state.workshop !== null;
+export const selectReadProblem = (state) => state.readProblem;
+
+export const selectRecord = (state, collection, key) => get(state.workshop, collection, key);
+
+export const selectSettings = (state) =>
+  selectRecord(state, 'settings', SETTINGS_KEY) ?? DEFAULT_SETTINGS;
+
+export const selectRecordCounts = ({ workshop }) =>
+  workshop && mapCollections((name) => count(workshop, name));
+
+/** A selector that counts a collection's matching records, recounting only pages that changed. */
+export function createCounter(collection, matches) {
+  const countOn = cachedByIdentity((page) => page.filter(matches).length);
+  return (state) => state.workshop[collection].reduce((sum, page) => sum + countOn(page), 0);
+}

@@ -1,0 +1,68 @@
+import { COLLECTIONS } from '../rules/collections';
+
+// A workshop holds each collection as an array of pages, and a page is never changed in place.
+// So an index is built for a page when it is first needed, and outlives every save to other pages.
+
+export function cachedByIdentity(build) {
+  const built = new WeakMap();
+  return (source) => {
+    let result = built.get(source);
+    if (result === undefined) built.set(source, (result = build(source)));
+    return result;
+  };
+}
+
+const indexers = new Map();
+
+function indexerFor(id, build) {
+  if (!indexers.has(id)) indexers.set(id, cachedByIdentity(build));
+  return indexers.get(id);
+}
+
+const keyIndexer = (collection) =>
+  indexerFor(collection, (page) => {
+    const { keyOf } = COLLECTIONS[collection];
+    const slots = new Map();
+    for (let slot = 0; slot < page.length; slot++) slots.set(keyOf(page[slot]), slot);
+    return slots;
+  });
+
+export function groupBy(records, field) {
+  const groups = new Map();
+  for (let i = 0; i < records.length; i++) {
+    const value = records[i][field];
+    if (value == null) continue;
+    const group = groups.get(value);
+    if (group) group.push(records[i]);
+    else groups.set(value, [records[i]]);
+  }
+  return groups;
+}
+
+export const flatten = (pages) => [].concat(...pages);
+
+/** The page number and slot of a record, or undefined. */
+export function locate(workshop, collection, key) {
+  const slotsOf = keyIndexer(collection);
+  const pages = workshop[collection];
+  for (let page = pages.length - 1; page >= 0; page--) {
+    const slot = slotsOf(pages[page]).get(key);
+    if (slot !== undefined) return { page, slot };
+  }
+  return undefined;
+}
+
+export function get(workshop, collection, key) {
+  const place = key == null ? undefined : locate(workshop, collection, key);
+  return place && workshop[collection][place.page][place.slot];
+}
+
+export const list = (workshop, collection) => flatten(workshop[collection]);
+
+export function where(workshop, collection, field, value) {
+  const groupsOf = indexerFor(`${collection}.${field}`, (page) => groupBy(page, field));
+  return flatten(workshop[collection].map((page) => groupsOf(page).get(value) ?? []));
+}
+
+export const count = (workshop, collection) =>
+  workshop[collection].reduce((sum, page) => sum + page.length, 0);
