@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { v4 as uuid } from 'uuid';
+import { FeedbackProvider } from './src/components/Feedback';
+import { PhoneTheme } from './src/components/PhoneTheme';
+import { openWorkshop } from './src/redux/commands/workshop';
+import { openDeviceStorage } from './src/redux/storage/deviceStorage';
+import { createRepository } from './src/redux/storage/repository';
+import { createStore } from './src/redux/store';
+import { Root } from './src/screens/navigation/Root';
+
+export default function App() {
+  const [store] = useState(() =>
+    createStore({ repository: createRepository(openDeviceStorage()), newId: uuid }),
+  );
+  useEffect(() => {
+    store.dispatch(openWorkshop());
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <PhoneTheme>
+            <FeedbackProvider>
+              <Root />
+            </FeedbackProvider>
+          </PhoneTheme>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import { BAR_TEXT_SCALE, Text } from './Text';
+import { Touchable } from './Touchable';
+import { color, space, touch } from './theme';
+
+const Bar = styled.View`
+  flex-direction: row;
+  padding: 0 ${space('s')};
+  border-bottom-width: 1px;
+  border-color: ${color('border')};
+`;
+
+const Tab = styled(Touchable)`
+  flex: 1 1 auto;
+  min-height: ${touch};
+  padding: ${space('xs')};
+  flex-flow: row wrap;
+  align-content: center;
+  justify-content: center;
+  column-gap: 6px;
+  border-bottom-width: 3px;
+  border-color: ${({ theme, $on }) => ($on ? theme.colors.accent : 'transparent')};
+`;
+
+/** `tabs` are { value, label, count }. */
+export const Tabs = memo(function Tabs({ tabs, value, onChange }) {
+  return (
+    <Bar role="tablist">
+      {tabs.map((tab) => {
+        const isOn = tab.value === value;
+        return (
+          <Tab
+            key={tab.value}
+            role="tab"
+            aria-label={`${tab.label} ${tab.count}`}
+            aria-selected={isOn}
+            $on={isOn}
+            onPress={() => onChange(tab.value)}
+          >
+            <Text variant="label" tone={isOn ? 'accent' : 'text'} maxScale={BAR_TEXT_SCALE}>
+              {tab.label}
+            </Text>
+            <Text variant="small" tone="muted" maxScale={BAR_TEXT_SCALE} figures>
+              {tab.count}
+            </Text>
+          </Tab>
+        );
+      })}
+    </Bar>
+  );
+});

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTheme } from 'styled-components/native';
+import { textStyle } from '../Text';
+import { Box, ClearButton, Field } from './Field';
+
+const INPUTS = {
+  date: { type: 'date', max: '9999-12-31' },
+  datetime: { type: 'datetime-local', max: '9999-12-30T23:59' },
+};
+
+// A half-typed date reads as '', like a cleared one. This value fails the schema instead.
+const HALF_TYPED = 'half typed';
+
+export function DateField({ kind, label, error, value, onChange, onBlur, isClearable, ref }) {
+  const { mode, toWallClock, fromWallClock } = kind;
+  const theme = useTheme();
+  const { fontFamily, fontSize, color } = textStyle(theme);
+  // The input keeps its own text while it is typed in; clearing it starts a new one.
+  const [timesCleared, setTimesCleared] = useState(0);
+
+  function report({ target }) {
+    if (target.validity.badInput || target.validity.rangeOverflow) onChange(HALF_TYPED);
+    else onChange(target.value && fromWallClock(target.value));
+  }
+
+  function clear() {
+    onChange('');
+    setTimesCleared(timesCleared + 1);
+  }
+
+  const [initial] = useState(value && toWallClock(value));
+  return (
+    <Field {...{ label, error }}>
+      <Box $hasError={Boolean(error)}>
+        <input
+          key={timesCleared}
+          ref={ref}
+          {...INPUTS[mode]}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          defaultValue={timesCleared ? '' : initial}
+          onChange={report}
+          onBlur={(event) => {
+            if (!event.target.value) report(event);
+            onBlur();
+          }}
+          style={{
+            ...{ fontFamily, fontSize, color },
+            flex: 1,
+            minWidth: 0,
+            minHeight: theme.touch,
+            padding: `0 ${theme.space.m}px`,
+            border: 0,
+            borderRadius: theme.radius.m,
+            background: 'none',
+          }}
+        />
+        {Boolean(isClearable && value) && <ClearButton label={label} onPress={clear} />}
+      </Box>
+    </Field>
+  );
+}

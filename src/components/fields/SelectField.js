@@ -1,0 +1,62 @@
+import { Platform } from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+import { useTheme } from 'styled-components/native';
+import { textStyle } from '../Text';
+import { Fill } from '../layout';
+import { Box, Field, ValueLine } from './Field';
+
+const NO_PLACEHOLDER = {};
+
+function stylesFor(theme) {
+  const { fontFamily, fontSize, color } = textStyle(theme);
+  const line = { flexDirection: 'row', minHeight: theme.touch };
+  return {
+    // With the New Architecture, iOS opens the picker only if touches pass through the input.
+    inputIOSContainer: { ...line, pointerEvents: 'none' },
+    inputAndroidContainer: line,
+    inputWeb: {
+      ...{ fontFamily, fontSize, color },
+      minHeight: theme.touch,
+      marginHorizontal: theme.space.s,
+      borderWidth: 0,
+      backgroundColor: theme.colors.surface,
+    },
+  };
+}
+
+/** For a short, fixed list. `choices` maps each value to its words. */
+export function SelectField({ label, error, hint, choices, value, onChange }) {
+  const theme = useTheme();
+  const name = { accessibilityLabel: label };
+  // iOS opens the picker from a wrapper; elsewhere the picker itself takes the tap.
+  const naming =
+    Platform.OS === 'ios'
+      ? {
+          touchableWrapperProps: {
+            ...name,
+            accessibilityRole: 'button',
+            'aria-valuetext': choices[value],
+          },
+        }
+      : { pickerProps: name, fixAndroidTouchableBug: true };
+  return (
+    <Field {...{ label, error, hint }}>
+      <Box $hasError={Boolean(error)}>
+        <Fill>
+          <PickerSelect
+            items={Object.entries(choices).map(([key, text]) => ({ key, value: key, label: text }))}
+            placeholder={NO_PLACEHOLDER}
+            value={value}
+            // It also reports a value that it was just given.
+            onValueChange={(chosen) => chosen !== value && onChange(chosen)}
+            darkTheme={theme.isDark}
+            style={stylesFor(theme)}
+            {...naming}
+          >
+            <ValueLine text={choices[value]} icon="down" />
+          </PickerSelect>
+        </Fill>
+      </Box>
+    </Field>
+  );
+}

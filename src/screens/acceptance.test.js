@@ -1,0 +1,4 @@
+import { describeAcceptanceChecks } from '../../testing/acceptance';
+import { app } from '../../testing/phoneDriver';
+
+describeAcceptanceChecks(app);

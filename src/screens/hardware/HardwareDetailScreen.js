@@ -1,0 +1,21 @@
+import { useSelector } from 'react-redux';
+import { HARDWARE_TYPES } from '../../redux/rules/choices';
+import { hardwareRating } from '../../redux/rules/library';
+import { selectRecord } from '../../redux/selectors/workshop';
+import { LibraryDetail } from '../library/LibraryDetail';
+import { DeletedScreen } from '../navigation/frames';
+
+export function HardwareDetailScreen({ route }) {
+  const item = useSelector((state) => selectRecord(state, 'hardware', route.params.id));
+  if (!item) return <DeletedScreen title="Hardware item" />;
+  return (
+    <LibraryDetail
+      collection="hardware"
+      item={item}
+      title="Hardware item"
+      name={item.name}
+      formScreen="HardwareForm"
+      facts={{ Type: HARDWARE_TYPES[item.type], Rating: hardwareRating(item) }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useSelector } from 'react-redux';
+import { useLiveFields, useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
+import { linkHardware, unlinkHardware } from '../../redux/commands/library';
+import { linkKey } from '../../redux/rules/collections';
+import { choiceCodec, numberCodec } from '../../redux/rules/forms';
+import { selectRecord } from '../../redux/selectors/workshop';
+import { FormScreen, Input } from '../forms/FormScreen';
+import { RecordField } from '../forms/RecordField';
+
+const CODECS = { hardwareId: choiceCodec, quantity: numberCodec() };
+
+export function HardwareLinkScreen({ route }) {
+  const { projectId, hardwareId } = route.params;
+  const key = hardwareId && linkKey({ projectId, hardwareId });
+  const opened = useOpenedRecord('projectHardware', key, () => ({ quantity: 1 }));
+  const form = useRecordForm(opened, CODECS);
+  const chosenId = useLiveFields(form).hardwareId;
+  const otherLink = useSelector(
+    (state) =>
+      chosenId !== hardwareId &&
+      selectRecord(state, 'projectHardware', linkKey({ projectId, hardwareId: chosenId })),
+  );
+
+  const removal = !opened.isNew && {
+    label: 'Unlink',
+    confirmLabel: 'Unlink hardware',
+    question: { title: 'Unlink from this project?', message: 'The item stays in the library.' },
+    command: unlinkHardware({ projectId, hardwareId }),
+  };
+
+  return (
+    <FormScreen
+      title={opened.isNew ? 'Link hardware' : 'Edit link'}
+      form={form}
+      toCommand={(fields) => linkHardware({ projectId, ...fields, replaces: hardwareId })}
+      removal={removal}
+    >
+      <Input name="hardwareId" label="Hardware" as={RecordField} collection="hardware" />
+      <Input
+        name="quantity"
+        label="Quantity"
+        keyboard="whole"
+        hint={otherLink && `Already linked, quantity ${otherLink.quantity}. Saving replaces that.`}
+      />
+    </FormScreen>
+  );
+}

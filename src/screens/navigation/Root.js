@@ -1,0 +1,20 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen';
+import { selectIsReady, selectReadProblem } from '../../redux/selectors/workshop';
+import { CrashScreen } from '../settings/CrashScreen';
+import { RecoveryScreen } from '../settings/RecoveryScreen';
+import { Navigator } from './Navigator';
+
+export function Root() {
+  const isReady = useSelector(selectIsReady);
+  const problem = useSelector(selectReadProblem);
+  if (problem) return <RecoveryScreen problem={problem} />;
+  // Bare while loading, so that no empty state flashes.
+  if (!isReady) return <Screen />;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      <Navigator />
+    </ErrorBoundary>
+  );
+}

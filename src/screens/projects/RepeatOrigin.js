@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { ListRow } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { SectionHead } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Padded } from '../../components/layout';
+import { counted, listed } from '../../redux/rules/text';
+import { SteadyButton } from '../navigation/frames';
+import { useOpenProject } from './ProjectRow';
+
+export function CopiedNotice({ segments, links, onCheck }) {
+  const copied = listed([
+    'the power figures',
+    counted(segments.length, 'segment'),
+    counted(links.length, 'hardware item'),
+  ]);
+  return (
+    <Notice
+      title="Repeat order created"
+      message={`Copied ${copied}. Service entries stay with the original. Check the location, date and notes.`}
+    >
+      <SteadyButton label="Check details" onPress={onCheck} />
+    </Notice>
+  );
+}
+
+export function RecheckNotice({ reason, onEdit }) {
+  return (
+    <Notice
+      title="Recheck the maximum footage"
+      message={`The ${reason} differs from the original’s, and the maximum depends on it.`}
+    >
+      <SteadyButton label="Edit maximum footage" onPress={() => onEdit('transformerMaxFt')} />
+    </Notice>
+  );
+}
+
+export function RepeatOrigin({ project, differences }) {
+  const openProject = useOpenProject();
+  return (
+    <View>
+      <SectionHead title="Original" />
+      <ListRow
+        title={`Repeat of ${project.name}`}
+        details={[project.clientLocation]}
+        onPress={() => openProject(project.id)}
+      />
+      <Padded>
+        <Text variant="label">
+          {differences.length > 0 ? 'Differs from the original:' : `Same build as ${project.name}`}
+        </Text>
+        {differences.map((line, i) => (
+          <Text key={i} variant="small">
+            {line}
+          </Text>
+        ))}
+      </Padded>
+    </View>
+  );
+}

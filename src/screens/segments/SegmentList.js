@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { Button } from '../../components/Button';
+import { SectionHead, SectionText } from '../../components/Section';
+import { useCommand } from '../../hooks/useCommand';
+import { moveSegment } from '../../redux/commands/segments';
+import { moved } from '../../redux/rules/segments';
+import { SegmentRow } from './SegmentRow';
+
+const { fill } = StyleSheet.create({ fill: { flex: 1 } });
+
+// Past the distance at which scrolling starts, so that the drag gesture does not take it over.
+const DRAG_STARTS_AFTER = 16;
+
+const keyOf = (segment) => segment.id;
+
+/** A draggable list cannot sit in a scroll view, so the screen's other parts sit in the list. */
+export function SegmentList({ project, segments, above, below }) {
+  const navigation = useNavigation();
+  const run = useCommand();
+  const [showsMoves, setShowsMoves] = useState(false);
+  // The order while it is being saved, so that a dropped row does not jump back first.
+  const [pending, setPending] = useState(null);
+  const shown = pending ?? segments;
+  const canReorder = shown.length > 1;
+
+  async function move(from, to) {
+    if (from === to || !shown[from] || !shown[to]) return;
+    const order = moved(shown, from, to);
+    setPending(order);
+    await run(moveSegment({ id: shown[from].id, toIndex: to }));
+    setPending((current) => (current === order ? null : current));
+  }
+
+  function renderItem({ item, drag }) {
+    const index = shown.indexOf(item);
+    const moveTo = (to) => (shown[to] ? () => move(index, to) : undefined);
+    return (
+      <SegmentRow
+        segment={item}
+        project={project}
+        moves={canReorder && showsMoves && { up: moveTo(index - 1), down: moveTo(index + 1) }}
+        onDrag={canReorder && drag}
+        onHandlePress={() => setShowsMoves(true)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {above}
+      <SectionHead title="Segments">
+        {canReorder && (
+          <Button
+            kind="quiet"
+            label={showsMoves ? 'Done' : 'Reorder'}
+            onPress={() => setShowsMoves(!showsMoves)}
+          />
+        )}
+        <Button
+          kind="quiet"
+          icon="add"
+          label="Add segment"
+          text="Add"
+          onPress={() => navigation.navigate('SegmentForm', { projectId: project.id })}
+        />
+      </SectionHead>
+      {shown.length === 0 && (
+        <SectionText>No segments. Add one for each piece of glass.</SectionText>
+      )}
+    </>
+  );
+
+  return (
+    <DraggableFlatList
+      data={shown}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      onDragEnd={({ from, to }) => move(from, to)}
+      activationDistance={DRAG_STARTS_AFTER}
+      containerStyle={fill}
+      style={fill}
+      ListHeaderComponent={header}
+      ListFooterComponent={below}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { ChoiceChip, FilterChips } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { SERVICE_TYPES } from '../../redux/rules/choices';
+import { selectServiceLog } from '../../redux/selectors/service';
+import { DrawerScreen } from '../navigation/frames';
+import { ServiceRow } from './ServiceRow';
+
+const renderItem = ({ item }) => <ServiceRow entry={item} />;
+
+export function ServiceLogScreen({ navigation }) {
+  const [filters, setFilters] = useState({ type: null, leaksOnly: false });
+  const entries = useSelector((state) => selectServiceLog(state, filters));
+  const { type, leaksOnly } = filters;
+  const isFiltered = Boolean(type) || leaksOnly;
+  const add = () => navigation.navigate('ServiceForm');
+
+  const empty = isFiltered ? (
+    <EmptyState icon="search" title="No matches" message="Tap a filter again to clear it." />
+  ) : (
+    <EmptyState
+      icon="gauge"
+      title="No service entries yet"
+      message="Log bombardments, vacuum tests, fills and leaks as you process the glass."
+    >
+      <Button kind="primary" label="Create entry" onPress={add} />
+    </EmptyState>
+  );
+
+  return (
+    <DrawerScreen title="Service Log" addLabel="Add service entry" onAdd={add}>
+      {(isFiltered || entries.length > 0) && (
+        <FilterChips
+          label="Filter entries"
+          choices={Object.entries(SERVICE_TYPES)}
+          value={type}
+          onChange={(chosen) => setFilters({ leaksOnly, type: chosen })}
+        >
+          <ChoiceChip
+            label="Leaks only"
+            isOn={leaksOnly}
+            onPress={() => setFilters({ type, leaksOnly: !leaksOnly })}
+          />
+        </FilterChips>
+      )}
+      <List
+        key={`${type} ${leaksOnly}`}
+        data={entries}
+        renderItem={renderItem}
+        ListEmptyComponent={empty}
+      />
+    </DrawerScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useDispatch } from 'react-redux';
+import { useFeedback } from '../../components/Feedback';
+import { openWorkshop } from '../../redux/commands/workshop';
+import { TroubleScreen } from './TroubleScreen';
+
+export function RecoveryScreen({ problem }) {
+  const dispatch = useDispatch();
+  const { toast } = useFeedback();
+  async function retry() {
+    if (!(await dispatch(openWorkshop()))) toast('The records still cannot be read.');
+  }
+  return (
+    <TroubleScreen
+      title="Your records could not be read"
+      message={`${problem} Nothing has been changed. Export what is readable before you import or delete.`}
+      label="Retry"
+      onPress={retry}
+      exportLabel="Export readable data"
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useSelector } from 'react-redux';
+import { GASES } from '../../redux/rules/choices';
+import { formatAmount } from '../../redux/rules/numbers';
+import { counted, joinParts } from '../../redux/rules/text';
+import { formatPressure } from '../../redux/rules/units';
+import { selectEntryCountFor } from '../../redux/selectors/service';
+import { selectRecord, selectSettings } from '../../redux/selectors/workshop';
+import { LibraryDetail } from '../library/LibraryDetail';
+import { DeletedScreen } from '../navigation/frames';
+
+export function TubeDetailScreen({ route }) {
+  const { id } = route.params;
+  const tube = useSelector((state) => selectRecord(state, 'tubes', id));
+  const entryCount = useSelector((state) => selectEntryCountFor(state, 'tubeId', id));
+  const { pressureUnit } = useSelector(selectSettings);
+  if (!tube) return <DeletedScreen title="Tube" />;
+  return (
+    <LibraryDetail
+      collection="tubes"
+      item={tube}
+      title="Tube"
+      name={tube.colorCode}
+      formScreen="TubeForm"
+      facts={{
+        Manufacturer: tube.manufacturer,
+        'Product code': tube.productCode,
+        Diameter: formatAmount(tube.diameterMm, 'mm'),
+        Gas: joinParts(GASES[tube.gas], tube.gasNote),
+        'Fill pressure': tube.pressureTorr && formatPressure(tube.pressureTorr, pressureUnit),
+        Coating: tube.coating,
+      }}
+      ifDeleted={
+        entryCount > 0
+          ? `No project uses it. ${counted(entryCount, 'service entry')} will lose the link to it.`
+          : undefined
+      }
+    />
+  );
+}

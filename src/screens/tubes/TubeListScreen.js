@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { FilterChips } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { List, ListRow } from '../../components/List';
+import { GASES } from '../../redux/rules/choices';
+import { filterTubes, manufacturersOf, tubeDetails, tubeName } from '../../redux/rules/library';
+import { selectTubes } from '../../redux/selectors/library';
+import { selectSettings } from '../../redux/selectors/workshop';
+import { DrawerScreen } from '../navigation/frames';
+
+export function TubeListScreen({ navigation }) {
+  const tubes = useSelector(selectTubes);
+  const { pressureUnit } = useSelector(selectSettings);
+  const manufacturers = useMemo(() => manufacturersOf(tubes), [tubes]);
+  const [chosenManufacturer, setManufacturer] = useState(null);
+  const [gas, setGas] = useState(null);
+  // A manufacturer's chip goes with its last tube, and must not keep filtering.
+  const manufacturer = manufacturers.has(chosenManufacturer) ? chosenManufacturer : null;
+  const add = () => navigation.navigate('TubeForm');
+
+  const renderItem = ({ item }) => (
+    <ListRow
+      title={tubeName(item)}
+      details={[tubeDetails(item, pressureUnit)]}
+      onPress={() => navigation.navigate('TubeDetail', { id: item.id })}
+    />
+  );
+
+  const empty =
+    tubes.length > 0 ? (
+      <EmptyState icon="search" title="No matches" message="Tap a filter again to clear it." />
+    ) : (
+      <EmptyState
+        icon="tube"
+        title="Add your first tube"
+        message="Keep each colour’s maker, diameter, gas and pressure, to match it later."
+      >
+        <Button kind="primary" label="Create tube" onPress={add} />
+      </EmptyState>
+    );
+
+  return (
+    <DrawerScreen title="Tube Library" addLabel="Add tube" onAdd={add}>
+      {tubes.length > 0 && (
+        <>
+          <FilterChips
+            label="Filter by manufacturer"
+            choices={[...manufacturers]}
+            value={manufacturer}
+            onChange={setManufacturer}
+          />
+          <FilterChips
+            label="Filter by gas"
+            choices={Object.entries(GASES)}
+            value={gas}
+            onChange={setGas}
+          />
+        </>
+      )}
+      <List
+        key={`${manufacturer} ${gas}`}
+        data={filterTubes(tubes, { manufacturer, gas })}
+        renderItem={renderItem}
+        ListEmptyComponent={empty}
+      />
+    </DrawerScreen>
+  );
+}
