@@ -1,0 +1,32 @@
+import { format } from 'node:util';
+import { installPhone } from '../fakePhone';
+
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));
+
+installPhone();
+
+// The drawer and the draggable list touch this as they load, and React Native warns the first time.
+jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+void require('react-native').InteractionManager;
+
+// A warning from React or a library fails the test that caused it.
+let complaints;
+beforeEach(() => {
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(format(...parts)));
+  }
+});
+
+afterEach(() => {
+  globalThis.setTimeZone();
+  if (complaints.length > 0) throw new Error(complaints.slice(0, 3).join('\n\n'));
+});

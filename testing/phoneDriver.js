@@ -1,0 +1,112 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import App from '../App';
+import { SETTLE_MS } from '../src/components/useSettled';
+import { phone, resetPhone } from './fakePhone';
+import { documentsOf } from './generator';
+import { recordsIn } from './memoryStorage';
+import { CONTROL_ROLES, startingWith } from './names';
+
+const role = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
+const PATIENCE = { timeout: 3000, interval: 250 };
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-06T18:00:00Z') }));
+
+const inFront = () => {
+  const modal = screen.queryByTestId('modal');
+  return modal ? within(modal) : screen;
+};
+
+/** The whole app, with real navigation and storage, driven by the names that a user sees. */
+export const app = {
+  async launch(records) {
+    await app.launchOn(records && (await documentsOf(records)));
+  },
+
+  async launchOn(documents, prepare) {
+    resetPhone(documents);
+    prepare?.();
+    render(<App />);
+    await app.wait();
+  },
+
+  async restart() {
+    screen.unmount();
+    await app.launchOn(phone.storage.documents());
+  },
+
+  /** Lets writes, animations and the double-tap guard finish. */
+  async wait(ms = SETTLE_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    await act(() => jest.advanceTimersByTimeAsync(ms));
+  },
+
+  control(name) {
+    const [exact] = inFront().queryAllByRole(role, { name });
+    return exact ?? inFront().getAllByRole(role, { name: startingWith(name) })[0];
+  },
+
+  async tap(name) {
+    await waitFor(() => expect(app.control(name)).toBeEnabled(), PATIENCE);
+    fireEvent.press(app.control(name));
+    await app.wait();
+  },
+
+  async open(entry) {
+    await app.tap('Open menu');
+    await app.tap(entry);
+  },
+
+  field: (label) => screen.getByLabelText(label),
+
+  async type(label, text) {
+    fireEvent.changeText(app.field(label), text);
+    await app.wait(0);
+  },
+
+  async fill(texts) {
+    for (const [label, text] of Object.entries(texts)) await app.type(label, text);
+  },
+
+  async select(label, choice) {
+    if (Platform.OS === 'ios') await app.tap(label);
+    const picker = Platform.OS === 'ios' ? screen.getByTestId('ios_picker') : app.field(label);
+    const index = picker.props.items.findIndex((item) => item.label === choice);
+    const nativeEvent = {
+      newValue: picker.props.items[index].value,
+      newIndex: index,
+      position: index,
+    };
+    fireEvent(picker, Platform.OS === 'ios' ? 'change' : 'select', { nativeEvent });
+    if (Platform.OS === 'ios') fireEvent.press(screen.getByTestId('done_button'));
+    await app.wait();
+  },
+
+  async pickDate(label, date) {
+    phone.dialogAnswers = [date, date];
+    await app.tap(label);
+    if (Platform.OS === 'android') return;
+    const picker = screen.UNSAFE_getByType('RNDateTimePicker');
+    fireEvent(picker, 'change', { nativeEvent: { timestamp: date.getTime() } });
+    await app.tap('Set');
+  },
+
+  async importFile(contents, details) {
+    phone.fileToPick = { bytes: Buffer.from(contents), ...details };
+    await app.tap('Import backup');
+  },
+
+  async exportFile(label = 'Export backup') {
+    await app.tap(label);
+    const { path, bytes } = phone.shared.pop();
+    return { name: path.split('/').pop(), text: bytes.toString() };
+  },
+
+  see: (text) => waitFor(() => inFront().getAllByText(text), PATIENCE),
+  seeNo: (text) => waitFor(() => expect(inFront().queryAllByText(text)).toHaveLength(0), PATIENCE),
+
+  /** The texts on the screen that match, top to bottom. */
+  texts: (pattern) => screen.queryAllByText(pattern).map((node) => node.children.join('')),
+
+  stored: () => recordsIn(phone.storage.documents()),
+};
