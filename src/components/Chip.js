@@ -31,7 +31,7 @@ const Target = styled(Touchable)`
 `;
 
 const Pill = styled.View`
-  padding: ${space('s')} ${space('m')};
+  padding: ${space('s')} 10px;
   border-radius: 40px;
   border-width: 1px;
   border-color: ${({ theme, $on }) => theme.colors[$on ? 'accent' : 'border']};
@@ -42,7 +42,7 @@ export function ChoiceChip({ label, isOn, onPress, role = 'checkbox' }) {
   return (
     <Target role={role} aria-checked={isOn} onPress={onPress}>
       <Pill $on={isOn}>
-        <Text variant="label" tone={isOn ? 'accent' : 'text'} figures centred>
+        <Text variant="label" tone={isOn ? 'accent' : 'text'} centred>
           {label}
         </Text>
       </Pill>

@@ -76,7 +76,9 @@ export function OpenerField({ label, error, hint, onOpen, onClear, ref, children
       <Box $hasError={Boolean(error)}>
         <Opener
           ref={ref}
-          aria-label={`${label}, ${value.text || value.placeholder}`}
+          aria-label={[label, value.text || value.placeholder, value.detail]
+            .filter(Boolean)
+            .join(', ')}
           onPress={onOpen}
         >
           <ValueLine {...value} />

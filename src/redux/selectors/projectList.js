@@ -53,3 +53,9 @@ export const selectProjectChoices = createSelector(
 export const selectSuggestedRatings = createSelector([selectPages], (pages) =>
   suggestRatings(flatten(pages)),
 );
+
+/** Does ahead of time, in small steps, the folding and sorting that the first search needs. */
+export function* prepareSearch(pages) {
+  for (const page of pages) yield page.forEach(searchTextFor);
+  for (const status of STATUS_NAMES) yield searchTextsFor(views[status](pages));
+}

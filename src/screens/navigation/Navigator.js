@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { useWarmUp } from '../../hooks/useWarmUp';
 import { PickerScreen } from '../forms/PickerScreen';
 import { HardwareDetailScreen } from '../hardware/HardwareDetailScreen';
 import { HardwareFormScreen } from '../hardware/HardwareFormScreen';
@@ -48,6 +49,7 @@ function Home() {
 
 // Forms sit in a stack above the drawer, since the discard guard cannot see a drawer switch.
 export function Navigator() {
+  useWarmUp();
   const { colors, isDark } = useTheme();
   const theme = {
     ...DefaultTheme,

@@ -1,0 +1,125 @@
+import { generateRecords } from '../testing/generator';
+import { aProject, aSegment, recordsOf } from '../testing/records';
+import { driveBrowser } from './browserDriver';
+
+const app = driveBrowser();
+
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'creates, installs, repeats and finds it all after a reload in %s',
+  async (timezoneId) => {
+    await app.launch(undefined, { timezoneId, locale: 'en-GB' });
+    await app.tap('Create project');
+    await app.fill({ Name: 'Cafe script', 'Installation date': '2025-03-05' });
+    for (const name of ['9 kV / 30 mA', 'Save', 'Mark installed', 'Duplicate as repeat order']) {
+      await app.tap(name);
+    }
+    await app.see('Same build as Cafe script');
+    await app.restart();
+    await app.see('Cafe script (repeat)');
+    await app.tap('Installed');
+    await app.see('5 Mar 2025');
+    await app.see('9 kV / 30 mA');
+  },
+);
+
+test('the client’s call: three taps to the repeat, three more to its address', async () => {
+  const records = generateRecords({ projects: 1000 });
+  const source = Object.assign(records.projects[700], {
+    name: 'Zoë’s Noodles',
+    status: 'installed',
+  });
+  await app.launch(records);
+
+  await app.field('Search projects').click();
+  await app.page.keyboard.type('nood zoe');
+  await app.tap(source.name);
+  await (await app.control('Duplicate as repeat order')).dblclick();
+  await app.see(`Same build as ${source.name}`);
+
+  await app.tap('Check details');
+  await app.field('Client location').click();
+  await app.type('Client location', '4 New Road');
+  await app.tap('Save');
+  await app.see('4 New Road');
+
+  const { projects } = await app.stored();
+  expect(projects).toHaveLength(1001);
+  expect(projects.find(({ clientLocation }) => clientLocation === '4 New Road')).toMatchObject({
+    sourceProjectId: source.id,
+    totalLengthFt: projects[700].totalLengthFt,
+  });
+});
+
+test('coming back from a project keeps the tab, search and scroll position', async () => {
+  await app.launch(generateRecords({ projects: 1000 }));
+  await app.tap('Installed');
+  await app.type('Search projects', 'quay');
+  await app.page.mouse.move(195, 500);
+  for (let turn = 0; turn < 6; turn++) {
+    await app.page.mouse.wheel(0, 400);
+    await app.page.waitForTimeout(300);
+  }
+  const rowInMiddle = () =>
+    app.page.evaluate('document.elementFromPoint(195, 500).closest("button")?.textContent');
+  await app.page.waitForTimeout(500);
+  const before = await rowInMiddle();
+  await app.page.mouse.click(195, 500);
+  await app.see('Duplicate as repeat order');
+  await app.page.waitForTimeout(700);
+  await app.tap('Back');
+  await app.page.waitForTimeout(700);
+  expect(before).toContain('Quay');
+  expect(await rowInMiddle()).toBe(before);
+  expect(await app.field('Search projects').inputValue()).toBe('quay');
+});
+
+test('a second tab waits until the first has closed', async () => {
+  await app.launch();
+  const first = app.page;
+  app.page = await app.context.newPage();
+  await app.page.goto(first.url());
+  await app.see('Neon Sign Workshop is open in another tab');
+  await first.close();
+  await app.see('No active jobs yet');
+});
+
+test('dragging a segment reorders it', async () => {
+  const segments = ['One', 'Two', 'Three'].map((label, position) =>
+    aSegment('Arrow', label, { position }),
+  );
+  await app.launch(recordsOf({ projects: [aProject('Arrow')], segments }), { height: 1400 });
+  await app.tap('Arrow');
+  await app.page.waitForTimeout(700);
+  const { x, y, height } = await (await app.control('Drag One')).boundingBox();
+  await app.page.mouse.move(x + 20, y + 20);
+  await app.page.mouse.down();
+  await app.page.waitForTimeout(300);
+  for (let step = 1; step <= 20; step++) {
+    await app.page.mouse.move(x + 20, y + 20 + (step * height * 2.3) / 20);
+    await app.page.waitForTimeout(30);
+  }
+  await app.page.mouse.up();
+  const positions = async () => (await app.stored()).segments.map(({ position }) => position);
+  for (let tries = 0; tries < 40 && (await positions())[0] === 0; tries++) {
+    await app.page.waitForTimeout(200);
+  }
+  expect(await positions()).toEqual([2, 0, 1]);
+  expect(await app.texts(/^(One|Two|Three)$/)).toEqual(['Two', 'Three', 'One']);
+});
+
+test('a downloaded backup restores the same records', async () => {
+  await app.launch(generateRecords({ projects: 40 }));
+  const before = await app.stored();
+  await app.open('Settings');
+  const { text } = await app.exportFile();
+  await app.tap('Delete all data');
+  await app.tap('Delete everything');
+  await app.see('All data deleted');
+  await app.importFile(Buffer.from(text, 'latin1'));
+  await app.see(/not UTF-8/);
+  await app.tap('Close');
+  await app.importFile(`\ufeff${text}\r\n`);
+  await app.tap('Replace everything');
+  await app.see('Backup imported');
+  expect(await app.stored()).toEqual(before);
+});
