@@ -1,6 +1,6 @@
 const DAY = /^(\d{4})-(\d{2})-(\d{2})$/;
 const INSTANT =
-  /^(\d{4}-\d{2}-\d{2})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+  /^(\d{4}-\d{2}-\d{2})[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):?[0-5]\d)$/;
 const FIRST_YEAR = 1900;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -28,7 +28,8 @@ export function isDay(text) {
 }
 
 /** In UTC with milliseconds, so that instants sort as text. */
-export const canonicalInstant = (text) => new Date(text).toISOString();
+export const canonicalInstant = (text) =>
+  new Date(text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
 
 export function isInstant(text) {
   const day = INSTANT.exec(text)?.[1];

@@ -24,7 +24,14 @@ function Load({ project, onEdit }) {
             'Add transformer rating',
           ]
         : ['estimatedLoadMa', 'Add estimated load'];
-    return <SteadyButton icon="add" label={label} onPress={() => onEdit(field)} />;
+    return (
+      <SteadyButton
+        settleOn={project.status}
+        icon="add"
+        label={label}
+        onPress={() => onEdit(field)}
+      />
+    );
   }
   return (
     <Spread accessible role="img" aria-label={load.summary}>
@@ -61,6 +68,7 @@ function Footage({ project, onEdit }) {
       </Text>
       {!hasMaximum && (
         <SteadyButton
+          settleOn={project.status}
           icon="add"
           label="Add maximum footage"
           onPress={() => onEdit('transformerMaxFt')}

@@ -28,7 +28,9 @@ export function ProjectSummary({ detail, isJustCopied, onEdit }) {
         </Stack>
         {isJustCopied && <CopiedNotice {...{ segments, links }} onCheck={() => onEdit()} />}
         <StatusActions project={project} />
-        {origin?.recheckReason && <RecheckNotice reason={origin.recheckReason} onEdit={onEdit} />}
+        {origin?.recheckReason && (
+          <RecheckNotice settleOn={project.status} reason={origin.recheckReason} onEdit={onEdit} />
+        )}
         <PowerPanel project={project} onEdit={onEdit} />
       </Inset>
       {origin && <RepeatOrigin {...origin} />}

@@ -24,13 +24,17 @@ export function CopiedNotice({ segments, links, onCheck }) {
   );
 }
 
-export function RecheckNotice({ reason, onEdit }) {
+export function RecheckNotice({ reason, settleOn, onEdit }) {
   return (
     <Notice
       title="Recheck the maximum footage"
       message={`The ${reason} differs from the original’s, and the maximum depends on it.`}
     >
-      <SteadyButton label="Edit maximum footage" onPress={() => onEdit('transformerMaxFt')} />
+      <SteadyButton
+        settleOn={settleOn}
+        label="Edit maximum footage"
+        onPress={() => onEdit('transformerMaxFt')}
+      />
     </Notice>
   );
 }
