@@ -88,7 +88,15 @@ test('the shop’s own ratings and nearest builds come first', () => {
   );
   const open = aProject('open', { ...rating, totalLengthFt: 10 });
   expect(suggestRatings(builds).map((r) => r.transformerKv)).toEqual([10, 6, 7.5, 9, 12, 15]);
-  expect(earlierBuilds(open, [open, ...builds]).map(({ id }) => id)).toEqual(['9', '12', '1']);
+  const unfit = [
+    { ...open, id: 'also active' },
+    { ...open, id: '60 mA', status: 'installed', transformerMa: 60 },
+  ];
+  expect(earlierBuilds(open, [open, ...unfit, ...builds]).map(({ id }) => id)).toEqual([
+    '9',
+    '12',
+    '1',
+  ]);
 });
 
 test('a repeat’s name fits without splitting a character', () => {
