@@ -7,6 +7,7 @@ import { BAR_TEXT_SCALE } from '../../components/Text';
 import { TextField } from '../../components/fields/TextField';
 import { Padded } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 
 /**
@@ -31,7 +32,7 @@ export function FormScreen({ title, form, toCommand, onSaved, removal, children 
   }
 
   const barButton = { kind: 'quiet', maxScale: BAR_TEXT_SCALE };
-  const cancel = () => navigation.isFocused() && navigation.goBack();
+  const cancel = useGoBack();
   const submit = oneAtATime(() => navigation.isFocused() && form.handleSubmit(save)());
   return (
     <Screen

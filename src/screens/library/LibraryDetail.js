@@ -6,6 +6,7 @@ import { Facts, SectionHead, SectionText } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Inset, Panel } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
+import { useGoBack } from '../../hooks/useGoBack';
 import { deleteLibraryItem } from '../../redux/commands/library';
 import { COLLECTIONS } from '../../redux/rules/collections';
 import { PROJECTS_NAMED, inUseMessage } from '../../redux/rules/library';
@@ -18,6 +19,7 @@ import { renderWithStatus, useOpenProject } from '../projects/ProjectRow';
 export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
   const openProject = useOpenProject();
+  const goBack = useGoBack();
   const run = useCommand();
   const { ask, confirm } = useFeedback();
   const projects = useSelector((state) => selectProjectsUsing(state, collection, item.id));
@@ -42,7 +44,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
       label: `Delete ${noun}`,
     });
     const command = deleteLibraryItem({ collection, id: item.id });
-    if (isConfirmed && (await run(command)) && navigation.isFocused()) navigation.goBack();
+    if (isConfirmed && (await run(command))) goBack();
   }
 
   const header = (

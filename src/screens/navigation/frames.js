@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { BAR_TEXT_SCALE } from '../../components/Text';
 import { useSettled } from '../../components/useSettled';
+import { useGoBack } from '../../hooks/useGoBack';
 
 /** A screen that the sidebar leads to, with an add button if it has `onAdd`. */
 export function DrawerScreen({ title, addLabel, onAdd, children }) {
@@ -26,8 +27,7 @@ export function SteadyButton({ settleOn, ...props }) {
 
 /** A screen pushed over another, with Edit in its header if it has `onEdit`. */
 export function PushedScreen({ onEdit, ...props }) {
-  const navigation = useNavigation();
-  const goBack = () => navigation.isFocused() && navigation.goBack();
+  const goBack = useGoBack();
   return (
     <Screen
       left={<IconButton label="Back" icon="back" onPress={goBack} />}

@@ -4,6 +4,7 @@ import { useFeedback } from '../../components/Feedback';
 import { Facts, Section, SectionHead, SectionText } from '../../components/Section';
 import { Padded } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
+import { useGoBack } from '../../hooks/useGoBack';
 import { deleteProject } from '../../redux/commands/projects';
 import { formatDayOf } from '../../redux/rules/dates';
 import { counted, quoted } from '../../redux/rules/text';
@@ -14,7 +15,7 @@ import { EarlierBuilds } from './EarlierBuilds';
 import { renderWithStatus } from './ProjectRow';
 
 function DeleteButton({ detail: { project, segments, links, entries, repeats } }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const run = useCommand();
   const { confirm } = useFeedback();
 
@@ -26,9 +27,7 @@ function DeleteButton({ detail: { project, segments, links, entries, repeats } }
       message: `Deleted for good: the project, with ${goes}.\n\nKept, without their link to it: ${stays}. Tubes and hardware stay in their libraries.`,
       label: 'Delete project',
     });
-    if (isConfirmed && (await run(deleteProject({ id: project.id }))) && navigation.isFocused()) {
-      navigation.goBack();
-    }
+    if (isConfirmed && (await run(deleteProject({ id: project.id })))) goBack();
   }
 
   return <SteadyButton kind="danger" label="Delete" onPress={remove} />;
