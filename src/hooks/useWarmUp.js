@@ -1,17 +1,31 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { warmUp } from '../redux/selectors/warmUp';
+import { inSlices } from './inSlices';
 
-const PAUSE_MS = 10;
+const DRAW_FIRST_MS = 200;
+const SLICE_MS = 8;
 
-/** Runs the warm-up after the first screen has drawn, leaving room for taps between its steps. */
+/** Runs the warm-up after launch and after each change, once the screen has drawn. */
 export function useWarmUp() {
   const store = useStore();
   useEffect(() => {
-    const steps = warmUp(store.getState());
-    let timer = setTimeout(function step() {
-      if (!steps.next().done) timer = setTimeout(step, PAUSE_MS);
-    }, PAUSE_MS);
-    return () => clearTimeout(timer);
+    let steps;
+    let timer;
+    function stop() {
+      clearTimeout(timer);
+      steps?.return();
+    }
+    function restart() {
+      stop();
+      steps = warmUp(store.getState());
+      timer = setTimeout(() => inSlices(steps, SLICE_MS), DRAW_FIRST_MS);
+    }
+    restart();
+    const unsubscribe = store.subscribe(restart);
+    return () => {
+      unsubscribe();
+      stop();
+    };
   }, [store]);
 }

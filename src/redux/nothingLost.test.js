@@ -2,7 +2,9 @@ import frozenBackup from '../../testing/fixtures/format-1/backup.json';
 import frozenDocuments from '../../testing/fixtures/format-1/documents.json';
 import sample from '../../testing/fixtures/sample-backup.json';
 import { createRandom, documentsOf, generateRecords } from '../../testing/generator';
-import { createMemoryStorage, listsOf, recordsIn } from '../../testing/memoryStorage';
+import { recordsIn } from '../../testing/memoryStorage';
+import { finish } from '../../testing/steps';
+import { NOW, SMALL_PAGES, exported, launch } from '../../testing/storeDriver';
 import * as library from './commands/library';
 import * as projects from './commands/projects';
 import * as segments from './commands/segments';
@@ -12,30 +14,10 @@ import { checkBackup } from './rules/backupImport';
 import { DEFAULT_SETTINGS, LIST_NAMES } from './rules/collections';
 import { isRefusal } from './rules/refusal';
 import { createSortedView } from './selectors/sortedView';
-import { createRepository } from './storage/repository';
-import { createStore } from './store';
 
-const SMALL_PAGES = { pageCharacters: 700 };
-const NOW = '2027-01-05T12:00:00.000Z';
 const DISK_FULL = 'database or disk is full';
 
-async function launch(documents, { newId = createRandom(99).id, ...options } = {}) {
-  const storage = createMemoryStorage(documents);
-  const repository = createRepository(storage, { ...SMALL_PAGES, ...options });
-  const { dispatch, getState } = createStore({ repository, newId, clock: () => new Date(NOW) });
-  await dispatch(workshop.openWorkshop());
-  return { storage, dispatch, getState, shown: () => listsOf(getState().workshop) };
-}
-
-const exported = async (app) => [...(await app.dispatch(workshop.buildBackup())).pieces].join('');
-
-function imported(text) {
-  const check = checkBackup(text);
-  for (;;) {
-    const { done, value } = check.next();
-    if (done) return value;
-  }
-}
+const imported = (text) => finish(checkBackup(text));
 
 const newProject = (id, notes) =>
   projects.saveProject({ id, isNew: true, fields: { name: id, notes } });

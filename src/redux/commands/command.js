@@ -1,7 +1,7 @@
 import { COLLECTIONS, referenceProblem, sameValue } from '../rules/collections';
 import { localDay } from '../rules/dates';
 import { refusal } from '../rules/refusal';
-import { recordProblem } from '../rules/schemas';
+import { createRecordChecker } from '../rules/schemas';
 import { workshopStored } from '../workshopSlice';
 
 /** A thunk that updates Redux only after `change` has reached storage. */
@@ -30,7 +30,7 @@ export function existing(records, collection, key) {
 /** Refuses a record that a backup could not restore. */
 export function saveChecked(records, collection, record) {
   const problem =
-    recordProblem(collection, record) ?? referenceProblem(collection, record, records.get);
+    createRecordChecker(collection)(record) ?? referenceProblem(collection, record, records.get);
   if (problem) throw refusal(`Not saved: ${problem}.`);
   records.save(collection, record);
 }

@@ -10,7 +10,7 @@ export const saveLibraryItem = command((records, { collection, ...form }, { now 
 
 export const deleteLibraryItem = command((records, { collection, id }) => {
   const item = existing(records, collection, id);
-  const projects = projectIdsUsing(collection, id, records.where).map((projectId) =>
+  const projects = Array.from(projectIdsUsing(collection, id, records.where), (projectId) =>
     records.get('projects', projectId),
   );
   if (projects.length > 0) throw refusal(inUseMessage(COLLECTIONS[collection].noun, projects));

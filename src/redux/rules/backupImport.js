@@ -9,7 +9,7 @@ import {
 import { canonicalInstant } from './dates';
 import { BACKUP_MAX_BYTES, NAME_MAX_CHARACTERS } from './limits';
 import { refusal } from './refusal';
-import { recordProblem } from './schemas';
+import { createRecordChecker } from './schemas';
 import { capitalise, quoted, shorten } from './text';
 
 const NOT_A_BACKUP = 'This file is not a Neon Sign Workshop backup.';
@@ -85,8 +85,9 @@ export function* checkBackup(text) {
 
   let done = 0;
   for (const name of COLLECTION_NAMES) {
+    const problemWith = createRecordChecker(name);
     for (const [index, record] of records[name].entries()) {
-      const problem = recordProblem(name, record);
+      const problem = problemWith(record);
       if (problem) throw recordRefusal(name, index, record, problem);
       const key = COLLECTIONS[name].keyOf(record);
       if (byKey[name].has(key)) {

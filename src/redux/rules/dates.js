@@ -11,7 +11,7 @@ export const localDay = (date) =>
   `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
 /** The user's wall clock at that moment, as YYYY-MM-DDTHH:MM. */
-export const localMinute = (date) =>
+const localMinute = (date) =>
   `${localDay(date)}T${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 
 /** Noon, because some zones skip midnight when their clocks change. */

@@ -89,10 +89,10 @@ const PLACES_USED = {
   ],
 };
 
-/** The projects that use a tube or hardware item. `where(collection, field, value)` finds records. */
+/** The ids of the projects that use an item. `where(collection, field, value)` finds records. */
 export function projectIdsUsing(collection, id, where) {
   const uses = PLACES_USED[collection].flatMap(([owner, field]) => where(owner, field, id));
-  return [...new Set(uses.map((use) => use.projectId))];
+  return new Set(uses.map((use) => use.projectId));
 }
 
 export const PROJECTS_NAMED = 3;

@@ -1,3 +1,4 @@
+import { cachedByIdentity } from './cache';
 import { localDay } from './dates';
 import { fold } from './search';
 import { compareText } from './text';
@@ -24,9 +25,19 @@ export const newestProjectFirst = newestCreated;
 export const newestEntryFirst = (a, b) =>
   compareText(b.performedAt, a.performedAt) || compareText(a.id, b.id);
 
-const alphabetically = (a, b) => compareText(fold(a), fold(b));
+// Whole parts are padded, so that 6 kV comes before 12 kV.
+const sortKeyOf = (text) =>
+  fold(text).replace(/(\d+)(\.\d+)?/g, (all, whole, rest = '') => whole.padStart(12, '0') + rest);
+
+function alphabeticallyBy(field) {
+  const keyOf = cachedByIdentity((record) => sortKeyOf(record[field]));
+  return (a, b) => compareText(keyOf(a), keyOf(b));
+}
+
+const byColour = alphabeticallyBy('colorCode');
+const byName = alphabeticallyBy('name');
 
 export const tubeOrder = (a, b) =>
-  alphabetically(a.colorCode, b.colorCode) || a.diameterMm - b.diameterMm || newestCreated(a, b);
+  byColour(a, b) || a.diameterMm - b.diameterMm || newestCreated(a, b);
 
-export const hardwareOrder = (a, b) => alphabetically(a.name, b.name) || compareText(a.id, b.id);
+export const hardwareOrder = (a, b) => byName(a, b) || compareText(a.id, b.id);

@@ -1,4 +1,4 @@
-import { boolean, mixed, number, object, string } from 'yup';
+import { boolean, mixed, number, string } from 'yup';
 import {
   GASES,
   GAUGE_UNITS,
@@ -21,6 +21,7 @@ import { fitsIn } from './text';
 // A message reads as a clause, so that a form can capitalise it and an import can prefix it.
 
 const REQUIRED = true;
+const STRICT = { strict: true };
 const IMPOSSIBLE_KV = 100;
 
 /** `problemWith` returns what is wrong with a value of the right type, or nothing. */
@@ -113,15 +114,9 @@ const yesOrNo = (label) =>
 const notes = text('notes', !REQUIRED, NOTES_MAX_CHARACTERS);
 const recomputed = mixed().nullable();
 
-const record = (fields) =>
-  object(fields)
-    .strict()
-    .typeError('it is not a record')
-    .required('it is not a record')
-    .noUnknown(({ unknown }) => `it has a field that this app does not know: ${unknown}`);
-
+/** For each collection, the schema of each field. */
 export const SCHEMAS = {
-  projects: record({
+  projects: {
     id: id('id', REQUIRED),
     name: text('name', REQUIRED, NAME_MAX_CHARACTERS),
     clientLocation: text('client location'),
@@ -137,8 +132,8 @@ export const SCHEMAS = {
     notes,
     createdAt: instant('creation time'),
     updatedAt: instant('update time'),
-  }),
-  segments: record({
+  },
+  segments: {
     id: id('id', REQUIRED),
     projectId: id('project', REQUIRED),
     position: whole('position', 0),
@@ -148,8 +143,8 @@ export const SCHEMAS = {
     hardwareId: id('hardware'),
     lengthFt: within('length', REQUIRED, 0.1, 100, 'ft'),
     notes,
-  }),
-  tubes: record({
+  },
+  tubes: {
     id: id('id', REQUIRED),
     manufacturer: text('manufacturer', REQUIRED),
     productCode: text('product code'),
@@ -161,21 +156,21 @@ export const SCHEMAS = {
     coating: text('coating'),
     notes,
     createdAt: instant('creation time'),
-  }),
-  hardware: record({
+  },
+  hardware: {
     id: id('id', REQUIRED),
     name: text('name', REQUIRED),
     type: choice('type', REQUIRED, HARDWARE_TYPES),
     ratingValue: positive('rating'),
     ratingUnit: text('rating unit'),
     notes,
-  }),
-  projectHardware: record({
+  },
+  projectHardware: {
     projectId: id('project', REQUIRED),
     hardwareId: id('hardware', REQUIRED),
     quantity: whole('quantity', 1),
-  }),
-  serviceEntries: record({
+  },
+  serviceEntries: {
     id: id('id', REQUIRED),
     projectId: id('project'),
     segmentId: id('segment'),
@@ -188,16 +183,16 @@ export const SCHEMAS = {
     leakLocation: text('leak location'),
     leakResolved: yesOrNo('leak resolved'),
     notes,
-  }),
-  settings: record({
+  },
+  settings: {
     pressureUnit: choice('pressure unit', REQUIRED, PRESSURE_UNITS),
     segmentEntryUnit: choice('segment length unit', REQUIRED, LENGTH_UNITS),
-  }),
+  },
 };
 
-function problemAgainst(schema, value) {
+export function fieldProblem(collection, name, value) {
   try {
-    schema.validateSync(value, { strict: true });
+    SCHEMAS[collection][name].validateSync(value, STRICT);
     return null;
   } catch (error) {
     if (error.name !== 'ValidationError') throw error;
@@ -205,7 +200,23 @@ function problemAgainst(schema, value) {
   }
 }
 
-export const recordProblem = (collection, value) => problemAgainst(SCHEMAS[collection], value);
-
-export const fieldProblem = (collection, name, value) =>
-  problemAgainst(SCHEMAS[collection].fields[name], value);
+/**
+ * A function that says what is wrong with a record, if anything. Most values recur from record
+ * to record and yup is slow, so it is asked about each value of a field only once.
+ */
+export function createRecordChecker(collection) {
+  const names = Object.keys(SCHEMAS[collection]);
+  const accepted = new Map(names.map((name) => [name, new Set()]));
+  return (record) => {
+    if (typeof record !== 'object' || !record || Array.isArray(record)) return 'it is not a record';
+    const unknown = Object.keys(record).find((name) => !accepted.has(name));
+    if (unknown !== undefined) return `it has a field that this app does not know: ${unknown}`;
+    for (const name of names) {
+      if (accepted.get(name).has(record[name])) continue;
+      const problem = fieldProblem(collection, name, record[name]);
+      if (problem) return problem;
+      accepted.get(name).add(record[name]);
+    }
+    return null;
+  };
+}

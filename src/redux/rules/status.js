@@ -19,8 +19,9 @@ export const isDatedAhead = ({ installDate }, today) => installDate != null && i
 
 /** The status and date after a move. Installing keeps a date that is there unless `useToday`. */
 export function standingAfter(project, status, { today, useToday = false }) {
+  if (status === project.status) throw refusal(`This project is already ${status}.`);
   if (!STATUS_MOVES[project.status].includes(status)) {
-    throw refusal(`This project is already ${project.status}.`);
+    throw refusal(`This project is ${project.status}, so it cannot become ${status}.`);
   }
   const { installDate } = standingOf(project);
   const takesToday = status === 'installed' && (useToday || installDate === null);

@@ -4,7 +4,7 @@ import { formatCount } from './numbers';
 const READER_CHARACTER =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200d[^]?)*/gu;
 
-export const countCharacters = (text) => Array.from(text).length;
+const countCharacters = (text) => Array.from(text).length;
 
 export const fitsIn = (text, maxCharacters) =>
   text.length <= maxCharacters ||

@@ -1,8 +1,9 @@
+import { cachedByIdentity } from '../rules/cache';
 import { STATUSES } from '../rules/choices';
 import { PROJECT_ORDER } from '../rules/order';
 import { suggestRatings } from '../rules/ratings';
 import { matching, searchTextOf, searchWords } from '../rules/search';
-import { flatten, cachedByIdentity } from '../storage/lookup';
+import { flatten } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createCounter, createSelector } from './workshop';
 
@@ -56,6 +57,9 @@ export const selectSuggestedRatings = createSelector([selectPages], (pages) =>
 
 /** Does ahead of time, in small steps, the folding and sorting that the first search needs. */
 export function* prepareSearch(pages) {
-  for (const page of pages) yield page.forEach(searchTextFor);
-  for (const status of STATUS_NAMES) yield searchTextsFor(views[status](pages));
+  for (const page of pages) yield searchTextsFor(page);
+  for (const status of STATUS_NAMES) {
+    yield* views[status].prepare(pages);
+    yield searchTextsFor(views[status](pages));
+  }
 }

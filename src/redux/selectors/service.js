@@ -6,6 +6,8 @@ import { createCounter, createSelector } from './workshop';
 
 const entriesInOrder = createSortedView(newestEntryFirst);
 
+export const prepareLog = entriesInOrder.prepare;
+
 export const selectOpenLeakCount = createCounter('serviceEntries', isOpenLeak);
 
 export const selectServiceLog = createSelector(

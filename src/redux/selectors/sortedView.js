@@ -1,16 +1,24 @@
 import { flatten } from '../storage/lookup';
 
-// Past this many changed records, sorting afresh beats moving each one.
-const MOST_TO_PATCH = 64;
-
-function placeFor(sorted, record, compare) {
-  let [low, high] = [0, sorted.length];
+function placeFor(sorted, record, compare, low) {
+  let high = sorted.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (compare(sorted[middle], record) < 0) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+function merged(sorted, added, compare) {
+  const all = [];
+  let taken = 0;
+  for (const record of added.sort(compare)) {
+    const place = placeFor(sorted, record, compare, taken);
+    while (taken < place) all.push(sorted[taken++]);
+    all.push(record);
+  }
+  return all.concat(sorted.slice(taken));
 }
 
 function pagesOnlyIn(pages, otherPages) {
@@ -31,19 +39,23 @@ export function createSortedView(compare, include = () => true) {
     const gone = new Set(recordsOf(pagesOnlyIn(seenPages, pages)));
     const fresh = recordsOf(pagesOnlyIn(pages, seenPages));
     const added = gone.size > 0 ? fresh.filter((record) => !gone.delete(record)) : fresh;
-    if (added.length + gone.size === 0) return sorted;
-    if (sorted.length === 0) return added.sort(compare);
-    if (added.length + gone.size > MOST_TO_PATCH) return recordsOf(pages).sort(compare);
-
-    const patched = sorted.slice();
-    gone.forEach((record) => patched.splice(patched.indexOf(record), 1));
-    added.forEach((record) => patched.splice(placeFor(patched, record, compare), 0, record));
-    return patched;
+    if (gone.size > 0) sorted = sorted.filter((record) => !gone.has(record));
+    if (added.length > 0) sorted = merged(sorted, added, compare);
+    seenPages = pages;
   }
 
-  return (pages) => {
-    if (pages !== seenPages) sorted = update(pages);
-    seenPages = pages;
+  function view(pages) {
+    if (pages !== seenPages) update(pages);
     return sorted;
+  }
+
+  /** Does the sorting ahead of time, a page at a step. */
+  view.prepare = function* prepare(pages) {
+    for (;;) {
+      const [, ...later] = pagesOnlyIn(pages, seenPages);
+      if (later.length === 0) return yield view(pages);
+      yield view(pagesOnlyIn(pages, later));
+    }
   };
+  return view;
 }

@@ -1,22 +1,25 @@
+import { COLLECTIONS, LIST_NAMES } from '../rules/collections';
 import { locate, where } from '../storage/lookup';
+import { prepareLibrary } from './library';
 import { prepareSearch } from './projectList';
+import { prepareLog } from './service';
 
-// What opening a project looks up.
-const LOOKED_UP_BY = {
-  projects: ['transformerKv', 'sourceProjectId'],
-  segments: ['projectId'],
-  projectHardware: ['projectId'],
-  serviceEntries: ['projectId'],
-};
+// Records are looked up by what they refer to, and projects by rating too.
+const lookedUpBy = (collection) => [
+  ...Object.keys(COLLECTIONS[collection].references),
+  ...(collection === 'projects' ? ['transformerKv'] : []),
+];
 
-/** Builds, a page at a step, the indexes that would otherwise delay the first search or tap. */
+/** Builds, a page at a step, the indexes and orders that would otherwise delay a first tap. */
 export function* warmUp({ workshop }) {
   yield* prepareSearch(workshop.projects);
-  for (const [collection, fields] of Object.entries(LOOKED_UP_BY)) {
+  for (const collection of LIST_NAMES) {
     for (const page of workshop[collection]) {
       const onePage = { [collection]: [page] };
-      fields.forEach((field) => where(onePage, collection, field, ''));
+      lookedUpBy(collection).forEach((field) => where(onePage, collection, field, ''));
       yield locate(onePage, collection, '');
     }
   }
+  yield* prepareLibrary(workshop);
+  yield* prepareLog(workshop.serviceEntries);
 }

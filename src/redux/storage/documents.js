@@ -3,7 +3,7 @@ import { refusal } from '../rules/refusal';
 import { quoted } from '../rules/text';
 
 export const FORMAT_KEY = 'format';
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 // Older Android allows 999 keys in a call. Reads take fewer, to hold less text at once.
 export const KEYS_PER_WRITE = 899;

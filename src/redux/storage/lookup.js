@@ -1,16 +1,8 @@
+import { cachedByIdentity } from '../rules/cache';
 import { COLLECTIONS } from '../rules/collections';
 
 // A workshop holds each collection as an array of pages, and a page is never changed in place.
 // So an index is built for a page when it is first needed, and outlives every save to other pages.
-
-export function cachedByIdentity(build) {
-  const built = new WeakMap();
-  return (source) => {
-    let result = built.get(source);
-    if (result === undefined) built.set(source, (result = build(source)));
-    return result;
-  };
-}
 
 const indexers = new Map();
 
