@@ -20,6 +20,8 @@ export function resetPhone(documents) {
     /** { path, bytes } of each file handed to the share sheet. */
     shared: [],
     dismissesShareSheet: false,
+    /** Chooses a target on the share sheet, then backs out of it. */
+    cancelsShareTarget: false,
     /** { bytes, reportedSize, realSize }, or null to cancel the picker. */
     fileToPick: null,
     filesRead: 0,
@@ -101,7 +103,9 @@ function share(url) {
 }
 
 const iosShareSheet = {
-  showShareActionSheetWithOptions: ({ url }, onFailure, onDone) => onDone(share(url), null),
+  showShareActionSheetWithOptions({ url }, onFailure, onDone) {
+    if (!phone.cancelsShareTarget) onDone(share(url), null);
+  },
 };
 
 const androidShareSheet = {

@@ -6,6 +6,7 @@ import { phone, resetPhone } from './fakePhone';
 import { documentsOf } from './generator';
 import { recordsIn } from './memoryStorage';
 import { CONTROL_ROLES, startingWith } from './names';
+import { aProject, recordsOf } from './records';
 
 const role = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
 const PATIENCE = { timeout: 3000, interval: 250 };
@@ -50,6 +51,16 @@ export const app = {
     await waitFor(() => expect(app.control(name)).toBeEnabled(), PATIENCE);
     fireEvent.press(app.control(name));
     await app.wait();
+  },
+
+  async tapEach(...names) {
+    for (const name of names) await app.tap(name);
+  },
+
+  /** Launches on one project, named Arrow, and opens it. */
+  async openArrow(fields, otherRecords) {
+    await app.launch(recordsOf({ projects: [aProject('Arrow', fields)], ...otherRecords }));
+    await app.tap('Arrow');
   },
 
   async open(entry) {

@@ -58,3 +58,9 @@ export const backupOf = ({ settings, ...lists }) => ({
   ...lists,
   settings: settings[0],
 });
+
+/** Glass for a project named Arrow. */
+export const WITH_SHAFT = {
+  tubes: [aTube('Ruby')],
+  segments: [aSegment('Arrow', 'Shaft', { tubeId: 'Ruby', lengthFt: 1.23456 })],
+};

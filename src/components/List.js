@@ -23,7 +23,7 @@ export const List = (props) => (
   />
 );
 
-export const RowGround = styled.View`
+const RowGround = styled.View`
   flex-direction: row;
   align-items: center;
   background-color: ${color('surface')};

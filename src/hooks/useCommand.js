@@ -3,8 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useFeedback } from '../components/Feedback';
 import { isRefusal } from '../redux/rules/refusal';
 
-export const WRITE_FAILED =
-  'Could not save, so nothing was changed. The phone’s storage may be full.';
+const WRITE_FAILED = 'Could not save, so nothing was changed. The phone’s storage may be full.';
 
 /** Runs a command. Resolves with { result }, or with null after a toast has said why it failed. */
 export function useCommand() {

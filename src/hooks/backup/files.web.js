@@ -10,7 +10,7 @@ export async function writeFile({ name, pieces }) {
   await forgetExports();
   lastExportUrl = URL.createObjectURL(new Blob([...pieces], { type: 'application/json' }));
   const link = Object.assign(document.createElement('a'), { href: lastExportUrl, download: name });
-  return () => link.click();
+  return async () => link.click();
 }
 
 async function readText(file) {

@@ -10,27 +10,13 @@ import { checkBackup } from '../../redux/rules/backupImport';
 import { describeCounts, mapCollections } from '../../redux/rules/collections';
 import { isRefusal } from '../../redux/rules/refusal';
 import { selectIsReady, selectRecordCounts } from '../../redux/selectors/workshop';
+import { inSlices, letScreenDraw } from '../inSlices';
 import { useCommand } from '../useCommand';
 import { useOneAtATime } from '../useOneAtATime';
 import { forgetExports, pickFile, writeFile } from './files';
 
 const SLICE_MS = 60;
-
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
-
-/** Runs a generator of shares done to its end, pausing to report them. */
-async function inSlices(steps, report) {
-  let sliceStart = Date.now();
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-    if (Date.now() - sliceStart >= SLICE_MS) {
-      report(value);
-      await letScreenDraw();
-      sliceStart = Date.now();
-    }
-  }
-}
+const SHEET_OPENS_MS = 1000;
 
 /** Export, import and Delete all data, for Settings and the recovery screen alike. */
 export function useBackup() {
@@ -62,7 +48,9 @@ export function useBackup() {
       const handOver = await withProgress('Writing the file…', async () =>
         writeFile(await dispatch(build())),
       );
-      await handOver();
+      // iOS may never answer when the user backs out of the app that they chose to share with.
+      const patience = setTimeout(oneAtATime.release, SHEET_OPENS_MS);
+      await handOver().finally(() => clearTimeout(patience));
     } catch {
       await ask({
         title: 'Nothing was exported',
@@ -77,7 +65,7 @@ export function useBackup() {
       const readText = await pickFile();
       if (!readText) return null;
       return await withProgress('Checking the backup…', async (report) =>
-        inSlices(checkBackup(await readText()), report),
+        inSlices(checkBackup(await readText()), SLICE_MS, report),
       );
     } catch (error) {
       const cause = isRefusal(error) ? error.message : 'The file could not be opened.';

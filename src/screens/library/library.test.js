@@ -1,0 +1,44 @@
+import { app } from '../../../testing/phoneDriver';
+import { WITH_SHAFT, aHardwareItem, aTube, recordsOf } from '../../../testing/records';
+
+test('Save as new leaves a finished build with its tube', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tapEach('Archive', 'Back', 'Open menu', 'Tube Library', 'Ruby', 'Edit');
+  await app.type('Diameter mm', '15');
+  await app.tapEach('Save', 'Save as new');
+  await app.see('No project uses this tube.');
+  expect((await app.stored()).tubes.map(({ diameterMm }) => diameterMm)).toEqual([12, 15]);
+});
+
+test('a linked transformer is flagged until the project has its rating', async () => {
+  await app.openArrow(
+    { transformerKv: 12 },
+    {
+      hardware: [aHardwareItem('Shell', { ratingValue: 9, ratingUnit: 'kV' })],
+      projectHardware: [{ projectId: 'Arrow', hardwareId: 'Shell', quantity: 1 }],
+    },
+  );
+  await app.see(/9 kV.*12 kV|12 kV.*9 kV/);
+  await app.tap('Edit');
+  await app.type('Transformer kV', '9');
+  await app.tap('Save');
+  await app.see('Shell');
+  await app.seeNo(/9 kV.*9 kV|12 kV/);
+});
+
+test('tubes filter by maker, however it was typed, and by gas', async () => {
+  const tubes = [
+    aTube('Ruby'),
+    aTube('Cobalt', { manufacturer: 'NORTHGLASS', gas: 'argon_mercury' }),
+    aTube('Gold', { manufacturer: 'Lumitube' }),
+  ];
+  const shown = () => app.texts(/ mm$/).map((name) => name.split(',')[0]);
+  await app.launch(recordsOf({ tubes }));
+  await app.open('Tube Library');
+  await app.tap('Northglass');
+  expect(shown()).toEqual(['Cobalt', 'Ruby']);
+  await app.tap('Neon');
+  expect(shown()).toEqual(['Ruby']);
+  await app.tap('Northglass');
+  expect(shown()).toEqual(['Gold', 'Ruby']);
+});

@@ -1,0 +1,102 @@
+import { fireEvent } from '@testing-library/react-native';
+import backup from '../../../testing/fixtures/format-1/backup.json';
+import documents from '../../../testing/fixtures/format-1/documents.json';
+import sample from '../../../testing/fixtures/sample-backup.json';
+import { phone } from '../../../testing/fakePhone';
+import { app } from '../../../testing/phoneDriver';
+import { aProject, backupOf, recordsOf } from '../../../testing/records';
+
+const undated = ({ exportedAt, ...contents }) => contents;
+
+async function openSettings() {
+  await app.launch(recordsOf({ projects: [aProject('Arrow')] }));
+  await app.open('Settings');
+}
+
+test.each([
+  ['the sample', sample],
+  ['a format 1', backup],
+])('%s backup imports and exports with the same records', async (name, file) => {
+  await app.launch();
+  await app.open('Settings');
+  await app.importFile(`\ufeff${JSON.stringify(file, null, 2).replace(/\n/g, '\r\n')}`);
+  await app.tap('Replace everything');
+  await app.see('Backup imported');
+  expect(undated(JSON.parse((await app.exportFile()).text))).toEqual(undated(file));
+});
+
+test('format 1 documents open whole', async () => {
+  await app.launchOn(documents);
+  await app.see('Projects');
+  expect(undated(backupOf(await app.stored()))).toEqual(undated(backup));
+});
+
+const changed = (parts) => JSON.stringify({ ...sample, ...parts });
+
+test.each(
+  [
+    [/is empty/, ''],
+    [/not a Neon Sign Workshop backup/, '{"songs":[]}'],
+    [/newer version/, changed({ schemaVersion: 2 })],
+    [/not UTF-8/, Buffer.from(changed(), 'latin1')],
+    [/over 64 MiB/, '{}', { reportedSize: null, realSize: 2 ** 26 + 1 }],
+    [
+      /Tube 2, “Ruby Red”: it repeats the id/,
+      changed({ tubes: [sample.tubes[0], sample.tubes[0]] }),
+    ],
+    [/Segment 1, “Shaft”: it refers to a tube/, changed({ tubes: [] })],
+    [/length must be 0.1–100 ft/, changed({ segments: [{ ...sample.segments[0], lengthFt: 0 }] })],
+  ].map(([cause, contents, details]) => ({ cause, contents, details })),
+)('an import is refused: $cause', async ({ cause, contents, details }) => {
+  await app.launchOn(documents);
+  await app.open('Settings');
+  await app.importFile(contents, details);
+  await app.see(cause);
+  expect(phone.storage.documents()).toEqual(documents);
+});
+
+test('a cancelled import shows no error and changes nothing', async () => {
+  await openSettings();
+  const before = phone.storage.documents();
+  await app.tap('Import backup');
+  await app.seeNo('Nothing was imported');
+  await app.see('Export backup');
+  expect(phone.storage.documents()).toEqual(before);
+});
+
+test('an export to a full disk says so, and the next one is shared', async () => {
+  await openSettings();
+  phone.isDiskFull = true;
+  await app.tap('Export backup');
+  await app.see('Nothing was exported');
+  await app.tap('Close');
+  phone.isDiskFull = false;
+  const { name, text } = await app.exportFile();
+  expect(name).toMatch(/^neon-sign-workshop-2027-01-0[67]\.json$/);
+  expect(JSON.parse(text).projects).toMatchObject([{ name: 'Arrow' }]);
+});
+
+test.each([
+  ['Export backup', ['Export backup']],
+  ['Export first', ['Import backup', 'Export first']],
+])('backing out of a share target after %s leaves the buttons working', async (name, taps) => {
+  await openSettings();
+  phone.fileToPick = { bytes: Buffer.from(JSON.stringify(sample)) };
+  phone.cancelsShareTarget = true;
+  await app.tapEach(...taps);
+  await app.wait(2000);
+  // Android answers, and so comes back to the question.
+  if (app.texts('Replace everything').length > 0) await app.tap('Cancel');
+  phone.cancelsShareTarget = false;
+  phone.shared = [];
+  expect(JSON.parse((await app.exportFile()).text).projects).toMatchObject([{ name: 'Arrow' }]);
+});
+
+test('two quick taps share one file', async () => {
+  await openSettings();
+  const button = app.control('Export backup');
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await app.wait();
+  expect(phone.shared).toHaveLength(1);
+});
