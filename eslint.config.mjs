@@ -88,7 +88,7 @@ export default [
   ),
   imports(['src/redux/rules/**'], '^(?!yup$|\\./\\w+$)', 'Rules import only yup and each other.'),
   {
-    files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/browser*', 'scripts/screenshots.mjs'],
+    files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/browser/**'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['**/*.mjs', '*.config.js', ...TESTS], languageOptions: { globals: globals.node } },
