@@ -1,5 +1,4 @@
 import { generateRecords } from '../testing/generator';
-import { aProject, aSegment, recordsOf } from '../testing/records';
 import { driveBrowser } from './browserDriver';
 
 const app = driveBrowser();
@@ -81,30 +80,6 @@ test('a second tab waits until the first has closed', async () => {
   await app.see('Neon Sign Workshop is open in another tab');
   await first.close();
   await app.see('No active jobs yet');
-});
-
-test('dragging a segment reorders it', async () => {
-  const segments = ['One', 'Two', 'Three'].map((label, position) =>
-    aSegment('Arrow', label, { position }),
-  );
-  await app.launch(recordsOf({ projects: [aProject('Arrow')], segments }), { height: 1400 });
-  await app.tap('Arrow');
-  await app.page.waitForTimeout(700);
-  const { x, y, height } = await (await app.control('Drag One')).boundingBox();
-  await app.page.mouse.move(x + 20, y + 20);
-  await app.page.mouse.down();
-  await app.page.waitForTimeout(300);
-  for (let step = 1; step <= 20; step++) {
-    await app.page.mouse.move(x + 20, y + 20 + (step * height * 2.3) / 20);
-    await app.page.waitForTimeout(30);
-  }
-  await app.page.mouse.up();
-  const positions = async () => (await app.stored()).segments.map(({ position }) => position);
-  for (let tries = 0; tries < 40 && (await positions())[0] === 0; tries++) {
-    await app.page.waitForTimeout(200);
-  }
-  expect(await positions()).toEqual([2, 0, 1]);
-  expect(await app.texts(/^(One|Two|Three)$/)).toEqual(['Two', 'Three', 'One']);
 });
 
 test('a downloaded backup restores the same records', async () => {

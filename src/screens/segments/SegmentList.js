@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Button } from '../../components/Button';
 import { SectionHead, SectionText } from '../../components/Section';
@@ -8,18 +8,21 @@ import { useCommand } from '../../hooks/useCommand';
 import { moveSegment } from '../../redux/commands/segments';
 import { moved } from '../../redux/rules/segments';
 import { SegmentRow } from './SegmentRow';
+import { LIST_STYLE, useRowKeys } from './dragSupport';
 
 const { fill } = StyleSheet.create({ fill: { flex: 1 } });
 
 // Past the distance at which scrolling starts, so that the drag gesture does not take it over.
 const DRAG_STARTS_AFTER = 16;
 
-const keyOf = (segment) => segment.id;
+// The library's scrolling at the edges starts by itself on a scrolled list, and strands the row.
+const NEVER_AT_AN_EDGE = -1;
 
 /** A draggable list cannot sit in a scroll view, so the screen's other parts sit in the list. */
 export function SegmentList({ project, segments, above, below }) {
   const navigation = useNavigation();
   const run = useCommand();
+  const { keyExtractor, onHeaderLayout } = useRowKeys();
   const [showsMoves, setShowsMoves] = useState(false);
   // The order while it is being saved, so that a dropped row does not jump back first.
   const [pending, setPending] = useState(null);
@@ -49,7 +52,7 @@ export function SegmentList({ project, segments, above, below }) {
   }
 
   const header = (
-    <>
+    <View onLayout={onHeaderLayout}>
       {above}
       <SectionHead title="Segments">
         {canReorder && (
@@ -70,18 +73,19 @@ export function SegmentList({ project, segments, above, below }) {
       {shown.length === 0 && (
         <SectionText>No segments. Add one for each piece of glass.</SectionText>
       )}
-    </>
+    </View>
   );
 
   return (
     <DraggableFlatList
       data={shown}
-      keyExtractor={keyOf}
+      keyExtractor={keyExtractor}
       renderItem={renderItem}
       onDragEnd={({ from, to }) => move(from, to)}
       activationDistance={DRAG_STARTS_AFTER}
+      autoscrollThreshold={NEVER_AT_AN_EDGE}
       containerStyle={fill}
-      style={fill}
+      style={LIST_STYLE}
       ListHeaderComponent={header}
       ListFooterComponent={below}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Platform, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { IconButton } from '../../components/Button';
@@ -12,6 +12,7 @@ import { joinParts } from '../../redux/rules/text';
 import { formatFeet } from '../../redux/rules/units';
 import { selectSettings } from '../../redux/selectors/workshop';
 import { Mismatch } from '../hardware/LinkRow';
+import { HANDLE_STYLE } from './dragSupport';
 
 const Handle = styled(Pressable)`
   width: ${touch};
@@ -19,9 +20,6 @@ const Handle = styled(Pressable)`
   align-items: center;
   justify-content: center;
 `;
-
-// Without this a browser takes a touch on the handle for scrolling.
-const KEEPS_TOUCH = Platform.select({ web: { touchAction: 'none', cursor: 'grab' } });
 
 /** With `moves` ({ up, down }) the row has buttons to move it; with `onDrag`, a handle. */
 export function SegmentRow({ segment, project, moves, onDrag, onHandlePress }) {
@@ -44,7 +42,7 @@ export function SegmentRow({ segment, project, moves, onDrag, onHandlePress }) {
     <Handle
       role="button"
       aria-label={`Drag ${label}`}
-      style={KEEPS_TOUCH}
+      style={HANDLE_STYLE}
       onPressIn={onDrag}
       onAccessibilityTap={onHandlePress}
     >
