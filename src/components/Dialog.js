@@ -48,7 +48,7 @@ export function Dialog({ title, message, actions, cancelLabel, isOpen, onChoose,
     >
       <Scrim>
         <Sheet style={{ marginTop: top, marginBottom: bottom }}>
-          <ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <Padded $gap="l">
               <Stack>
                 <Text role="heading" variant="heading">

@@ -30,12 +30,25 @@ const { tabular, centre } = StyleSheet.create({
   centre: { textAlign: 'center' },
 });
 
-export function Text({ variant, tone, maxScale = MAX_TEXT_SCALE, figures, centred, ...props }) {
+export function Text({
+  variant,
+  tone,
+  maxScale = MAX_TEXT_SCALE,
+  figures,
+  centred,
+  style,
+  ...props
+}) {
   const theme = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
-      style={[textStyle(theme, variant, tone, maxScale), figures && tabular, centred && centre]}
+      style={[
+        textStyle(theme, variant, tone, maxScale),
+        figures && tabular,
+        centred && centre,
+        style,
+      ]}
       {...props}
     />
   );

@@ -245,3 +245,14 @@ test('over the size limit, growth is refused and deleting still works', async ()
   await app.dispatch(projects.deleteProject(app.shown().projects[0]));
   expect(app.shown().projects).toHaveLength(1);
 });
+
+test.each([
+  ...['add a segment', 'edit a segment', 'move a segment', 'delete a segment'],
+  ...['link hardware', 'unlink hardware'],
+])('to %s marks that project, and no other, as updated', async (name) => {
+  const app = await launch(start);
+  const before = app.shown();
+  await app.dispatch(COMMANDS[name]((from) => before[from][0], createRandom(5)));
+  const times = app.shown().projects.map(({ updatedAt }) => updatedAt);
+  expect(times).toEqual([NOW, before.projects[1].updatedAt]);
+});

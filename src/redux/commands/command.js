@@ -37,14 +37,20 @@ export function saveChecked(records, collection, record) {
 
 /**
  * Saves a form's fields. A form for a new record knows its id from the start, so a second
- * tap on Save finds the record there and changes nothing.
+ * tap on Save finds the record there and changes nothing. Returns the record if it changed.
  */
 export function saveForm(records, collection, { id, isNew, fields }, { ifNew, ifChanged } = {}) {
   const current = isNew ? records.get(collection, id) : existing(records, collection, id);
-  if (current && Object.keys(fields).every((name) => sameValue(current[name], fields[name])))
-    return;
-  saveChecked(records, collection, { ...(current ?? { id, ...ifNew }), ...fields, ...ifChanged });
+  const isSame = (name) => sameValue(current[name], fields[name]);
+  if (current && Object.keys(fields).every(isSame)) return null;
+  const record = { ...(current ?? { id, ...ifNew }), ...fields, ...ifChanged };
+  saveChecked(records, collection, record);
+  return record;
 }
+
+/** A change to a project's segments or hardware is a change to the project. */
+export const markUpdated = (records, { projectId }, now) =>
+  records.save('projects', { ...existing(records, 'projects', projectId), updatedAt: now });
 
 /** Empties `cleared` fields in each of the records, once each. */
 export function unlink(records, collection, linked, cleared) {

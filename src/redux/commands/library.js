@@ -1,7 +1,7 @@
 import { COLLECTIONS, linkKey } from '../rules/collections';
 import { inUseMessage, projectIdsUsing } from '../rules/library';
 import { refusal } from '../rules/refusal';
-import { command, existing, saveChecked, saveForm, unlink } from './command';
+import { command, existing, markUpdated, saveChecked, saveForm, unlink } from './command';
 
 /** Saves a tube or a hardware item. */
 export const saveLibraryItem = command((records, { collection, ...form }, { now }) =>
@@ -21,13 +21,16 @@ export const deleteLibraryItem = command((records, { collection, id }) => {
 });
 
 /** Linking an item again changes its quantity. `replaces` names a link that this one takes over. */
-export const linkHardware = command((records, { projectId, hardwareId, quantity, replaces }) => {
-  if (replaces && replaces !== hardwareId) {
-    records.delete('projectHardware', { projectId, hardwareId: replaces });
-  }
-  saveChecked(records, 'projectHardware', { projectId, hardwareId, quantity });
+export const linkHardware = command((records, { replaces, ...link }, { now }) => {
+  const isReplacing = replaces && replaces !== link.hardwareId;
+  const current = records.get('projectHardware', linkKey(link));
+  if (!isReplacing && current?.quantity === link.quantity) return;
+  if (isReplacing) records.delete('projectHardware', { ...link, hardwareId: replaces });
+  saveChecked(records, 'projectHardware', link);
+  markUpdated(records, link, now);
 });
 
-export const unlinkHardware = command((records, link) =>
-  records.delete('projectHardware', existing(records, 'projectHardware', linkKey(link))),
-);
+export const unlinkHardware = command((records, link, { now }) => {
+  records.delete('projectHardware', existing(records, 'projectHardware', linkKey(link)));
+  markUpdated(records, link, now);
+});

@@ -102,9 +102,10 @@ export const differencesBetween = (source, repeat) => [
   ...hardwareDifferences(source.links, repeat.links),
 ];
 
-/** Why a maximum footage that a repeat still shares with its source may no longer apply. */
+/** Why a maximum footage that an active repeat still shares with its source may no longer apply. */
 export function reasonToRecheckMaximum(source, repeat) {
-  const { transformerMaxFt } = repeat.project;
+  const { status, transformerMaxFt } = repeat.project;
+  if (status !== 'active') return null;
   if (transformerMaxFt == null || transformerMaxFt !== source.project.transformerMaxFt) return null;
   if (glassOf(source.segments) !== glassOf(repeat.segments)) return 'glass';
   return formatRating(source.project) === formatRating(repeat.project) ? null : 'transformer';

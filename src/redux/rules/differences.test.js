@@ -33,3 +33,12 @@ test('other glass prompts a recheck of the maximum', () => {
   expect(reasonToRecheckMaximum(source, source)).toBeNull();
   expect(reasonToRecheckMaximum(source, { ...source, segments: [thinner] })).toBe('glass');
 });
+
+test('a finished repeat no longer prompts a recheck', () => {
+  const reasonWhen = (status) =>
+    reasonToRecheckMaximum(source, {
+      ...source,
+      project: { ...project, transformerMa: 60, status },
+    });
+  expect(['active', 'installed', 'archived'].map(reasonWhen)).toEqual(['transformer', null, null]);
+});

@@ -15,6 +15,7 @@ export const tubeDetails = (tube, pressureUnit) =>
   joinParts(
     [tube.manufacturer, tube.productCode].filter(Boolean).join(' '),
     gasName(tube),
+    tube.gas !== 'other' && tube.gasNote,
     tube.pressureTorr != null && formatPressure(tube.pressureTorr, pressureUnit),
     tube.coating,
   );

@@ -51,3 +51,9 @@ export function listed(items, most = Infinity) {
 }
 
 export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** ["2 segments"] from { segment: 2, repeat: 0 }. */
+export const countedParts = (counts) =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => counted(count, noun));

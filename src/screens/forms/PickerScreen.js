@@ -29,6 +29,9 @@ export function PickerScreen({ navigation, route }) {
     );
   }
 
+  const otherwise = query
+    ? 'Check the spelling, or try fewer words.'
+    : 'Go back and leave this empty.';
   const addOne = () => navigation.navigate(add.screen, { asker: { ...asker, screensAbove: 2 } });
   return (
     <PushedScreen title={title}>
@@ -43,7 +46,7 @@ export function PickerScreen({ navigation, route }) {
           <EmptyState
             icon="search"
             title={query ? 'No matches' : 'Nothing to choose yet'}
-            message={add ? 'Add it here; your form is kept.' : 'Go back and leave this empty.'}
+            message={add ? 'Add it here; your form is kept.' : otherwise}
           />
         }
       />

@@ -3,6 +3,7 @@ import { useLiveFields, useOpenedRecord, useRecordForm } from '../../hooks/useRe
 import { linkHardware, unlinkHardware } from '../../redux/commands/library';
 import { linkKey } from '../../redux/rules/collections';
 import { choiceCodec, numberCodec } from '../../redux/rules/forms';
+import { quoted } from '../../redux/rules/text';
 import { selectRecord } from '../../redux/selectors/workshop';
 import { FormScreen, Input } from '../forms/FormScreen';
 import { RecordField } from '../forms/RecordField';
@@ -21,10 +22,15 @@ export function HardwareLinkScreen({ route }) {
       selectRecord(state, 'projectHardware', linkKey({ projectId, hardwareId: chosenId })),
   );
 
-  const removal = !opened.isNew && {
+  const linked = useSelector((state) => selectRecord(state, 'hardware', hardwareId));
+
+  const removal = linked && {
     label: 'Unlink',
     confirmLabel: 'Unlink hardware',
-    question: { title: 'Unlink from this project?', message: 'The item stays in the library.' },
+    question: {
+      title: `Unlink ${quoted(linked.name)}?`,
+      message: 'The item stays in the library.',
+    },
     command: unlinkHardware({ projectId, hardwareId }),
   };
 
@@ -40,7 +46,9 @@ export function HardwareLinkScreen({ route }) {
         name="quantity"
         label="Quantity"
         keyboard="whole"
-        hint={otherLink && `Already linked, quantity ${otherLink.quantity}. Saving replaces that.`}
+        warning={
+          otherLink && `Already linked, quantity ${otherLink.quantity}. Saving replaces that.`
+        }
       />
     </FormScreen>
   );

@@ -42,3 +42,32 @@ test('tubes filter by maker, however it was typed, and by gas', async () => {
   await app.tap('Northglass');
   expect(shown()).toEqual(['Gold', 'Ruby']);
 });
+
+test('the note on an unused tube keeps the theme’s type', async () => {
+  await app.launch(recordsOf({ tubes: [aTube('Ruby')] }));
+  await app.open('Tube Library');
+  await app.tap('Ruby');
+  const [note] = await app.see('No project uses this tube.');
+  expect(note).toHaveStyle({ fontFamily: 'Inter-Regular' });
+});
+
+test('a tube added under a filter is shown', async () => {
+  await app.launch(recordsOf({ tubes: [aTube('Ruby')] }));
+  await app.open('Tube Library');
+  await app.tapEach('Northglass', 'Add tube');
+  await app.fill({ Manufacturer: 'Lumitube', 'Colour code': 'Gold', 'Diameter mm': '10' });
+  await app.tap('Save');
+  await app.see('Gold, 10 mm');
+});
+
+test('Unlink names the linked item, even after another was picked', async () => {
+  await app.openArrow(
+    {},
+    {
+      hardware: [aHardwareItem('Coil'), aHardwareItem('Shell')],
+      projectHardware: [{ projectId: 'Arrow', hardwareId: 'Coil', quantity: 1 }],
+    },
+  );
+  await app.tapEach('Coil', 'Hardware', 'Shell', 'Unlink');
+  await app.see('Unlink “Coil”?');
+});

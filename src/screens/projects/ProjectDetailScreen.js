@@ -42,7 +42,10 @@ export function ProjectDetailScreen({ navigation, route }) {
   if (!detail) return <DeletedScreen title="Project" />;
 
   const { project, segments } = detail;
-  const edit = (focus) => navigation.navigate('ProjectForm', { id, focus });
+  function edit(focus) {
+    if (isCopy) navigation.setParams({ isCopy: false });
+    navigation.navigate('ProjectForm', { id, focus });
+  }
   const isJustCopied = isCopy && project.updatedAt === project.createdAt;
   return (
     <PushedScreen

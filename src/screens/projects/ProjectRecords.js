@@ -7,24 +7,35 @@ import { useCommand } from '../../hooks/useCommand';
 import { useGoBack } from '../../hooks/useGoBack';
 import { deleteProject } from '../../redux/commands/projects';
 import { formatDayOf } from '../../redux/rules/dates';
-import { counted, quoted } from '../../redux/rules/text';
+import { countedParts, listed, quoted } from '../../redux/rules/text';
 import { LinkRow } from '../hardware/LinkRow';
 import { SteadyButton } from '../navigation/frames';
 import { ServiceRow } from '../service/ServiceRow';
 import { EarlierBuilds } from './EarlierBuilds';
 import { renderWithStatus } from './ProjectRow';
 
-function DeleteButton({ detail: { project, segments, links, entries, repeats } }) {
+function whatDeletingDoes({ segments, links, entries, repeats }) {
+  const goes = countedParts({ segment: segments.length, 'hardware link': links.length });
+  const stays = countedParts({ 'service entry': entries.length, repeat: repeats.length });
+  return [
+    `Deleted for good: the project${goes.length > 0 ? `, with ${listed(goes)}` : ''}.`,
+    stays.length > 0 && `Kept, without their link to it: ${listed(stays)}.`,
+    goes.length > 0 && 'Tubes and hardware stay in their libraries.',
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+function DeleteButton({ detail }) {
+  const { project } = detail;
   const goBack = useGoBack();
   const run = useCommand();
   const { confirm } = useFeedback();
 
   async function remove() {
-    const goes = `${counted(segments.length, 'segment')} and ${counted(links.length, 'hardware link')}`;
-    const stays = `${counted(entries.length, 'service entry')} and ${counted(repeats.length, 'repeat')}`;
     const isConfirmed = await confirm({
       title: `Delete ${quoted(project.name)}?`,
-      message: `Deleted for good: the project, with ${goes}.\n\nKept, without their link to it: ${stays}. Tubes and hardware stay in their libraries.`,
+      message: whatDeletingDoes(detail),
       label: 'Delete project',
     });
     if (isConfirmed && (await run(deleteProject({ id: project.id })))) goBack();

@@ -26,7 +26,9 @@ export function ProjectSummary({ detail, isJustCopied, onEdit }) {
             </Text>
           </Wrap>
         </Stack>
-        {isJustCopied && <CopiedNotice {...{ segments, links }} onCheck={() => onEdit()} />}
+        {isJustCopied && (
+          <CopiedNotice {...{ project, segments, links }} onCheck={() => onEdit()} />
+        )}
         <StatusActions project={project} />
         {origin?.recheckReason && (
           <RecheckNotice settleOn={project.status} reason={origin.recheckReason} onEdit={onEdit} />

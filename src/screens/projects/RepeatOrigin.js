@@ -4,15 +4,16 @@ import { Notice } from '../../components/Notice';
 import { SectionHead } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Padded } from '../../components/layout';
-import { counted, listed } from '../../redux/rules/text';
+import { formatRating } from '../../redux/rules/power';
+import { countedParts, listed } from '../../redux/rules/text';
 import { SteadyButton } from '../navigation/frames';
 import { useOpenProject } from './ProjectRow';
 
-export function CopiedNotice({ segments, links, onCheck }) {
+export function CopiedNotice({ project, segments, links, onCheck }) {
+  const hasPower = formatRating(project) || project.estimatedLoadMa || project.transformerMaxFt;
   const copied = listed([
-    'the power figures',
-    counted(segments.length, 'segment'),
-    counted(links.length, 'hardware item'),
+    hasPower ? 'the power figures' : 'the project',
+    ...countedParts({ segment: segments.length, 'hardware item': links.length }),
   ]);
   return (
     <Notice

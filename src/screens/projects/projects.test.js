@@ -92,3 +92,21 @@ test('a repeat on another transformer asks for its maximum footage to be recheck
   await app.see('Maximum footage: 20 ft → 30 ft');
   await app.seeNo('Recheck the maximum footage');
 });
+
+test.each([
+  ['its details are checked', ['Check details', 'Save']],
+  ['its glass changes', ['Shaft', 'Delete', 'Delete segment']],
+])('a repeat says what was copied until %s', async (name, taps) => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tap('Duplicate as repeat order');
+  await app.see(/^Copied the project and 1 segment\./);
+  await app.tapEach(...taps);
+  await app.see('Arrow (repeat)');
+  await app.seeNo('Repeat order created');
+});
+
+test('deleting names only the parts that there are', async () => {
+  await app.openArrow();
+  await app.tap('Delete');
+  await app.see('Deleted for good: the project.');
+});

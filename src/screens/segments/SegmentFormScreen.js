@@ -58,7 +58,13 @@ export function SegmentFormScreen({ route }) {
     >
       <Input name="label" label="Label" autoFocus={isNew} />
       <Input name="tubeId" label="Tube" as={RecordField} collection="tubes" />
-      <Input name="lengthFt" label="Length" unit={unit} keyboard="fraction" />
+      <Input
+        name="lengthFt"
+        label="Length"
+        unit={unit}
+        keyboard="fraction"
+        hint={unit === 'in' && 'From 1.2 to 1200 inches.'}
+      />
       <RadioField label="Measured in" choices={LENGTH_UNITS} value={unit} onChange={changeUnit} />
       <Input
         name="sectionNumber"

@@ -21,3 +21,11 @@ test('Move up and Move down set an order that outlasts a restart', async () => {
   await app.tap('Arrow');
   expect(app.texts(/^(Shaft|Head|Tail)$/)).toEqual(['Head', 'Tail', 'Shaft']);
 });
+
+test('opening a segment and saving it writes nothing', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  const before = await app.stored();
+  await app.tapEach('Shaft', 'Save');
+  await app.seeNo('Edit segment');
+  expect(await app.stored()).toEqual(before);
+});

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { CheckField } from '../../components/fields/CheckField';
 import { DateField } from '../../components/fields/DateField';
 import { SelectField } from '../../components/fields/SelectField';
+import { useOnceFilled } from '../../hooks/useOnceFilled';
 import { useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
 import { deleteServiceEntry, saveServiceEntry } from '../../redux/commands/service';
 import { GAUGE_UNITS, SERVICE_TYPES } from '../../redux/rules/choices';
@@ -52,13 +53,12 @@ function SubjectInputs({ form }) {
 }
 
 function LeakInputs() {
-  const hasLeak = useWatch({ name: ['leakDetected', 'leakLocation', 'leakResolved'] }).some(
-    Boolean,
-  );
+  const isDetected = useWatch({ name: 'leakDetected' });
+  const hasDetails = useOnceFilled('leakLocation', 'leakResolved');
   return (
     <>
       <Input name="leakDetected" label="Leak detected" as={CheckField} />
-      {hasLeak && (
+      {(isDetected || hasDetails) && (
         <>
           <Input name="leakLocation" label="Leak location" />
           <Input name="leakResolved" label="Resolved" as={CheckField} />

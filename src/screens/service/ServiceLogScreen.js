@@ -9,14 +9,21 @@ import { selectServiceLog } from '../../redux/selectors/service';
 import { DrawerScreen } from '../navigation/frames';
 import { ServiceRow } from './ServiceRow';
 
+const NO_FILTERS = { type: null, leaksOnly: false };
+
 const renderItem = ({ item }) => <ServiceRow entry={item} />;
 
 export function ServiceLogScreen({ navigation }) {
-  const [filters, setFilters] = useState({ type: null, leaksOnly: false });
+  const [filters, setFilters] = useState(NO_FILTERS);
   const entries = useSelector((state) => selectServiceLog(state, filters));
   const { type, leaksOnly } = filters;
   const isFiltered = Boolean(type) || leaksOnly;
-  const add = () => navigation.navigate('ServiceForm');
+
+  function add() {
+    // A filter could hide the new entry.
+    setFilters(NO_FILTERS);
+    navigation.navigate('ServiceForm');
+  }
 
   const empty = isFiltered ? (
     <EmptyState icon="search" title="No matches" message="Tap a filter again to clear it." />

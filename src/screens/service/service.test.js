@@ -30,3 +30,31 @@ test('the log is newest first, and filters by leaks and by type', async () => {
   await app.tap('Bombardment');
   await app.see('No matches');
 });
+
+test('an entry added under a filter is shown', async () => {
+  await app.launch(recordsOf({ serviceEntries: [anEntry('earlier')] }));
+  await app.open('Service Log');
+  await app.tapEach('Leaks only', 'Add service entry');
+  await app.type('Gauge reading', '3');
+  await app.tap('Save');
+  await app.see(/3 torr/);
+});
+
+test('choosing the unit that was typed clears the error', async () => {
+  await app.openArrow();
+  await app.tap('Add service entry');
+  await app.type('Gauge reading', '40 micron');
+  await app.tap('Save');
+  await app.see(/Enter this in torr/);
+  await app.select('Gauge unit', 'micron');
+  await app.seeNo(/Enter this in/);
+});
+
+test('a leak’s location stays on the form while it is emptied', async () => {
+  await app.openArrow();
+  await app.tapEach('Add service entry', 'Leak detected');
+  await app.type('Leak location', 'Weld');
+  await app.tap('Leak detected');
+  await app.type('Leak location', '');
+  await app.see('Leak location');
+});

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { SelectField } from '../../components/fields/SelectField';
+import { useOnceFilled } from '../../hooks/useOnceFilled';
 import { useLiveFields, useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
 import { GASES } from '../../redux/rules/choices';
 import { choiceCodec, numberCodec, pressureCodec, textCodec } from '../../redux/rules/forms';
@@ -22,11 +23,16 @@ const codecsFor = (pressureUnit) => ({
 
 function FillInputs({ form, pressureUnit }) {
   const { gas, pressureTorr } = useLiveFields(form);
+  const hasMixture = useOnceFilled('gasNote');
   return (
     <>
       <Input name="gas" label="Gas" as={SelectField} choices={GASES} />
-      {(gas === 'other' || form.getValues('gasNote') !== '') && (
-        <Input name="gasNote" label="Mixture" />
+      {(gas === 'other' || hasMixture) && (
+        <Input
+          name="gasNote"
+          label="Mixture"
+          hint={gas !== 'other' && `Saved beside ${GASES[gas]}. Empty it if it no longer applies.`}
+        />
       )}
       <Input
         name="pressureTorr"

@@ -18,7 +18,13 @@ export function TubeListScreen({ navigation }) {
   const [gas, setGas] = useState(null);
   // A manufacturer's chip goes with its last tube, and must not keep filtering.
   const manufacturer = manufacturers.has(chosenManufacturer) ? chosenManufacturer : null;
-  const add = () => navigation.navigate('TubeForm');
+
+  function add() {
+    // A filter could hide the new tube.
+    setManufacturer(null);
+    setGas(null);
+    navigation.navigate('TubeForm');
+  }
 
   const renderItem = ({ item }) => (
     <ListRow
