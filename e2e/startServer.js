@@ -1,16 +1,8 @@
-const { spawn } = require('node:child_process');
-const { once } = require('node:events');
-
-const PORT = '8348';
+const { startCommand } = require('./command');
 
 /** Serves the production build with the command that users install. */
 module.exports = async () => {
-  globalThis.server = spawn(process.execPath, ['bin/neon-sign-workshop.mjs', '--port', PORT], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const [output] = await Promise.race([
-    once(globalThis.server.stdout, 'data'),
-    once(globalThis.server, 'exit').then(() => Promise.reject(new Error('The server stopped.'))),
-  ]);
-  [process.env.APP_URL] = /http:\S+/.exec(output);
+  const { server, url } = await startCommand('bin/neon-sign-workshop.mjs', '8348');
+  globalThis.server = server;
+  process.env.APP_URL = url;
 };

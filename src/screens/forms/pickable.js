@@ -9,17 +9,20 @@ import { selectSegmentsOf } from '../../redux/selectors/projectDetail';
 import { selectProjectChoices } from '../../redux/selectors/projectList';
 import { createSelector, selectSettings } from '../../redux/selectors/workshop';
 
-/** For a short list: searches the words that its rows show. */
-const searchingRows = (selectAll, describe) =>
-  createSelector(
-    [(state, query, projectId) => selectAll(state, projectId), selectSettings, (state, q) => q],
-    (records, settings, query) =>
-      matching(
-        records,
-        records.map((record) => searchTextOf(...describe(record, settings))),
-        searchWords(query),
-      ),
+/** Searches the words that a list's rows show, which are folded when the first is typed. */
+function searchingRows(selectAll, describe) {
+  const selectTexts = createSelector([selectAll, selectSettings], (records, settings) =>
+    records.map((record) => searchTextOf(...describe(record, settings))),
   );
+  return createSelector(
+    [(state) => state, (state, query) => query, (state, query, projectId) => projectId],
+    (state, query, projectId) => {
+      const records = selectAll(state, projectId);
+      const words = searchWords(query);
+      return words.length > 0 ? matching(records, selectTexts(state, projectId), words) : records;
+    },
+  );
+}
 
 const describeTube = (tube, { pressureUnit }) => [tubeName(tube), tubeDetails(tube, pressureUnit)];
 

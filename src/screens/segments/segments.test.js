@@ -1,5 +1,5 @@
 import { app } from '../../../testing/phoneDriver';
-import { WITH_SHAFT, aSegment } from '../../../testing/records';
+import { WITH_SHAFT, aSegment, aTube } from '../../../testing/records';
 
 test('a segment keeps its length in the other unit, and takes a tube added from the picker', async () => {
   await app.openArrow({}, WITH_SHAFT);
@@ -28,4 +28,14 @@ test('opening a segment and saving it writes nothing', async () => {
   await app.tapEach('Shaft', 'Save');
   await app.seeNo('Edit segment');
   expect(await app.stored()).toEqual(before);
+});
+
+test('the tube picker searches what its rows show', async () => {
+  const tubes = [...WITH_SHAFT.tubes, aTube('Gold', { manufacturer: 'Lumitube' })];
+  await app.openArrow({}, { ...WITH_SHAFT, tubes });
+  await app.tapEach('Shaft', 'Tube');
+  await app.type('Search tubes', 'neon lumi');
+  expect(app.texts(/ mm$/)).toEqual(['Gold, 12 mm']);
+  await app.type('Search tubes', '');
+  expect(app.texts(/ mm$/)).toEqual(['Gold, 12 mm', 'Ruby, 12 mm']);
 });
