@@ -3,7 +3,8 @@ import { useStore } from 'react-redux';
 import { warmUp } from '../redux/selectors/warmUp';
 import { inSlices } from './inSlices';
 
-const DRAW_FIRST_MS = 200;
+// Long enough for the screen to draw and to slide in.
+const DRAW_FIRST_MS = 400;
 const SLICE_MS = 8;
 
 /** Runs the warm-up after launch and after each change, once the screen has drawn. */

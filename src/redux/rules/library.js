@@ -1,3 +1,4 @@
+import { cachedByIdentity } from './cache';
 import { GASES, HARDWARE_TYPES } from './choices';
 import { sameValue } from './collections';
 import { denoise, formatAmount } from './numbers';
@@ -34,7 +35,9 @@ export const pressureWarning = (pressureTorr, unit) =>
     : null;
 
 /** "Northglass" and "northglass " are one maker. */
-const manufacturerKey = (tube) => fold(tube.manufacturer).trim().replace(/\s+/g, ' ');
+const manufacturerKey = cachedByIdentity((tube) =>
+  fold(tube.manufacturer).trim().replace(/\s+/g, ' '),
+);
 
 /** Each manufacturer's key and name, in alphabetical order. */
 export const manufacturersOf = (tubes) =>

@@ -1,5 +1,6 @@
 import { COLLECTIONS, LIST_NAMES } from '../rules/collections';
 import { locate, where } from '../storage/lookup';
+import { prepareChoices } from './choices';
 import { prepareLibrary } from './library';
 import { prepareSearch } from './projectList';
 import { prepareLog } from './service';
@@ -11,7 +12,8 @@ const lookedUpBy = (collection) => [
 ];
 
 /** Builds, a page at a step, the indexes and orders that would otherwise delay a first tap. */
-export function* warmUp({ workshop }) {
+export function* warmUp(state) {
+  const { workshop } = state;
   yield* prepareSearch(workshop.projects);
   for (const collection of LIST_NAMES) {
     for (const page of workshop[collection]) {
@@ -21,5 +23,6 @@ export function* warmUp({ workshop }) {
     }
   }
   yield* prepareLibrary(workshop);
+  yield* prepareChoices(state);
   yield* prepareLog(workshop.serviceEntries);
 }

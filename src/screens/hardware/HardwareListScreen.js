@@ -1,10 +1,20 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { List, ListRow } from '../../components/List';
+import { List } from '../../components/List';
 import { hardwareDetails } from '../../redux/rules/library';
 import { selectHardware } from '../../redux/selectors/library';
+import { LibraryRow } from '../library/LibraryRow';
 import { DrawerScreen } from '../navigation/frames';
+
+const renderItem = ({ item }) => (
+  <LibraryRow
+    id={item.id}
+    title={item.name}
+    detail={hardwareDetails(item)}
+    screen="HardwareDetail"
+  />
+);
 
 export function HardwareListScreen({ navigation }) {
   const items = useSelector(selectHardware);
@@ -13,13 +23,7 @@ export function HardwareListScreen({ navigation }) {
     <DrawerScreen title="Hardware" addLabel="Add hardware" onAdd={add}>
       <List
         data={items}
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            details={[hardwareDetails(item)]}
-            onPress={() => navigation.navigate('HardwareDetail', { id: item.id })}
-          />
-        )}
+        renderItem={renderItem}
         ListEmptyComponent={
           <EmptyState
             icon="bolt"

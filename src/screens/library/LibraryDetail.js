@@ -15,6 +15,8 @@ import { selectProjectsUsing } from '../../redux/selectors/library';
 import { PushedScreen, SteadyButton } from '../navigation/frames';
 import { renderWithStatus, useOpenProject } from '../projects/ProjectRow';
 
+const ROWS_UNDER_HEADER = 4;
+
 /** A tube or hardware item, with the projects that use it. `ifDeleted` says what else that changes. */
 export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
@@ -71,6 +73,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
     <PushedScreen title={title} onEdit={() => navigation.navigate(formScreen, { id: item.id })}>
       <List
         data={projects}
+        initialNumToRender={ROWS_UNDER_HEADER}
         renderItem={({ item: project }) => renderWithStatus(project)}
         ListHeaderComponent={header}
         ListEmptyComponent={<SectionText>No project uses this {noun}.</SectionText>}

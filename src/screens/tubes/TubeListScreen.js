@@ -3,11 +3,12 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { List, ListRow } from '../../components/List';
+import { List } from '../../components/List';
 import { GASES } from '../../redux/rules/choices';
 import { filterTubes, manufacturersOf, tubeDetails, tubeName } from '../../redux/rules/library';
 import { selectTubes } from '../../redux/selectors/library';
 import { selectSettings } from '../../redux/selectors/workshop';
+import { LibraryRow } from '../library/LibraryRow';
 import { DrawerScreen } from '../navigation/frames';
 
 export function TubeListScreen({ navigation }) {
@@ -27,10 +28,11 @@ export function TubeListScreen({ navigation }) {
   }
 
   const renderItem = ({ item }) => (
-    <ListRow
+    <LibraryRow
+      id={item.id}
       title={tubeName(item)}
-      details={[tubeDetails(item, pressureUnit)]}
-      onPress={() => navigation.navigate('TubeDetail', { id: item.id })}
+      detail={tubeDetails(item, pressureUnit)}
+      screen="TubeDetail"
     />
   );
 
