@@ -1,20 +1,23 @@
-import { FlatList, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { SCROLLS_WITH_KEYBOARD } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { color, space } from './theme';
+import { space } from './theme';
 
 // The end of a list scrolls clear of the floating add button.
 const { content } = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 92 } });
+
+/** How many rows to draw at first in a list whose header takes most of the screen. */
+export const ROWS_UNDER_HEADER = 4;
 
 const keyOf = (item) => item.id;
 
 export const List = (props) => (
   <FlatList
     keyExtractor={keyOf}
-    initialNumToRender={8}
+    initialNumToRender={7}
     maxToRenderPerBatch={6}
     windowSize={5}
     contentContainerStyle={content}
@@ -23,37 +26,54 @@ export const List = (props) => (
   />
 );
 
-const RowGround = styled.View`
-  flex-direction: row;
-  align-items: center;
-  background-color: ${color('surface')};
-  border-bottom-width: 1px;
-  border-color: ${color('border')};
-`;
+// Rows are most of what a list draws, so their styles are built once for each theme.
+const rowStyles = new WeakMap();
 
-const Target = styled(Touchable)`
-  flex: 1;
-  min-height: 56px;
-  padding: ${space('m')} ${space('l')};
-  justify-content: center;
-  gap: 2px;
-`;
+function useRowStyles() {
+  const theme = useTheme();
+  if (!rowStyles.has(theme)) {
+    const styles = StyleSheet.create({
+      ground: {
+        backgroundColor: theme.colors.surface,
+        borderBottomWidth: 1,
+        borderColor: theme.colors.border,
+      },
+      line: { flexDirection: 'row', alignItems: 'center' },
+      fill: { flex: 1 },
+      target: {
+        minHeight: 56,
+        paddingVertical: theme.space.m,
+        paddingHorizontal: theme.space.l,
+        justifyContent: 'center',
+        gap: 2,
+      },
+    });
+    rowStyles.set(theme, styles);
+  }
+  return rowStyles.get(theme);
+}
 
 /** A row leads with its `title`. `details` are lines under it; `after` sits outside the tap target. */
 export function ListRow({ title, details = [], onPress, after, children, ...props }) {
-  return (
-    <RowGround>
-      <Target onPress={onPress} {...props}>
-        <Text variant="strong">{title}</Text>
-        {details.filter(Boolean).map((line, i) => (
-          <Text key={i} variant="small" tone="muted">
-            {line}
-          </Text>
-        ))}
-        {children}
-      </Target>
+  const { ground, line, fill, target } = useRowStyles();
+  const row = (
+    <Touchable style={[target, after ? fill : ground]} onPress={onPress} {...props}>
+      <Text variant="strong">{title}</Text>
+      {details.filter(Boolean).map((detail, i) => (
+        <Text key={i} variant="small" tone="muted">
+          {detail}
+        </Text>
+      ))}
+      {children}
+    </Touchable>
+  );
+  return after ? (
+    <View style={[ground, line]}>
+      {row}
       {after}
-    </RowGround>
+    </View>
+  ) : (
+    row
   );
 }
 

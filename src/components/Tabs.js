@@ -11,7 +11,7 @@ const Bar = styled.View`
   border-color: ${color('border')};
 `;
 
-const Tab = styled(Touchable)`
+const Target = styled(Touchable)`
   flex: 1 1 auto;
   min-height: ${touch};
   padding: ${space('xs')};
@@ -23,30 +23,32 @@ const Tab = styled(Touchable)`
   border-color: ${({ theme, $on }) => ($on ? theme.colors.accent : 'transparent')};
 `;
 
+const Tab = memo(function Tab({ value, label, count, isOn, onChange }) {
+  return (
+    <Target
+      role="tab"
+      aria-label={`${label} ${count}`}
+      aria-selected={isOn}
+      $on={isOn}
+      onPress={() => onChange(value)}
+    >
+      <Text variant="label" tone={isOn ? 'accent' : 'text'} maxScale={BAR_TEXT_SCALE}>
+        {label}
+      </Text>
+      <Text variant="small" tone="muted" maxScale={BAR_TEXT_SCALE} figures>
+        {count}
+      </Text>
+    </Target>
+  );
+});
+
 /** `tabs` are { value, label, count }. */
 export const Tabs = memo(function Tabs({ tabs, value, onChange }) {
   return (
     <Bar role="tablist">
-      {tabs.map((tab) => {
-        const isOn = tab.value === value;
-        return (
-          <Tab
-            key={tab.value}
-            role="tab"
-            aria-label={`${tab.label} ${tab.count}`}
-            aria-selected={isOn}
-            $on={isOn}
-            onPress={() => onChange(tab.value)}
-          >
-            <Text variant="label" tone={isOn ? 'accent' : 'text'} maxScale={BAR_TEXT_SCALE}>
-              {tab.label}
-            </Text>
-            <Text variant="small" tone="muted" maxScale={BAR_TEXT_SCALE} figures>
-              {tab.count}
-            </Text>
-          </Tab>
-        );
-      })}
+      {tabs.map((tab) => (
+        <Tab key={tab.value} {...tab} isOn={tab.value === value} onChange={onChange} />
+      ))}
     </Bar>
   );
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from '../Button';
@@ -82,7 +82,7 @@ export function TextField({ label, error, warning, hint, unit, keyboard = 'text'
   );
 }
 
-export function SearchBox({ label, placeholder = label, value, onChange }) {
+export const SearchBox = memo(function SearchBox({ label, placeholder = label, value, onChange }) {
   return (
     <InputBox
       {...{ label, placeholder, value, onChange }}
@@ -101,4 +101,4 @@ export function SearchBox({ label, placeholder = label, value, onChange }) {
       }
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useFeedback } from '../../components/Feedback';
-import { List } from '../../components/List';
+import { List, ROWS_UNDER_HEADER } from '../../components/List';
 import { Facts, SectionHead, SectionText } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Inset, Panel } from '../../components/layout';
@@ -14,8 +14,6 @@ import { quoted } from '../../redux/rules/text';
 import { selectProjectsUsing } from '../../redux/selectors/library';
 import { PushedScreen, SteadyButton } from '../navigation/frames';
 import { renderWithStatus, useOpenProject } from '../projects/ProjectRow';
-
-const ROWS_UNDER_HEADER = 4;
 
 /** A tube or hardware item, with the projects that use it. `ifDeleted` says what else that changes. */
 export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { BAR_TEXT_SCALE } from '../../components/Text';
@@ -39,6 +39,8 @@ function DuplicateButton({ project }) {
 export function ProjectDetailScreen({ navigation, route }) {
   const { id, isCopy } = route.params;
   const detail = useSelector(useMemo(() => createProjectDetailSelector(id), [id]));
+  // What lies below the segments is mostly off the screen, so it is drawn after the rest.
+  const isTopDrawn = useDeferredValue(true, false);
   if (!detail) return <DeletedScreen title="Project" />;
 
   const { project, segments } = detail;
@@ -57,7 +59,7 @@ export function ProjectDetailScreen({ navigation, route }) {
         project={project}
         segments={segments}
         above={<ProjectSummary detail={detail} isJustCopied={isJustCopied} onEdit={edit} />}
-        below={<ProjectRecords detail={detail} />}
+        below={isTopDrawn ? <ProjectRecords detail={detail} /> : null}
       />
     </PushedScreen>
   );

@@ -52,14 +52,13 @@ function NoProjects({ tab, isSearch, onCreate }) {
   );
 }
 
-export function ProjectListScreen({ navigation }) {
+function ProjectFinder({ onCreate }) {
   const [tab, setTab] = useState('active');
   const [query, setQuery] = useState('');
   const tabs = useTabs();
   const { projects, countInTab, isSearch } = useSelector((state) =>
     selectProjectList(state, tab, query),
   );
-  const create = () => navigation.navigate('ProjectForm');
 
   const renderItem = ({ item, index }) => (
     <>
@@ -70,7 +69,7 @@ export function ProjectListScreen({ navigation }) {
   );
 
   return (
-    <DrawerScreen title="Projects" addLabel="Add project" onAdd={create}>
+    <>
       <Inset>
         <SearchBox
           label="Search projects"
@@ -85,8 +84,17 @@ export function ProjectListScreen({ navigation }) {
         key={`${tab} ${query}`}
         data={projects}
         renderItem={renderItem}
-        ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={create} />}
+        ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={onCreate} />}
       />
+    </>
+  );
+}
+
+export function ProjectListScreen({ navigation }) {
+  const create = () => navigation.navigate('ProjectForm');
+  return (
+    <DrawerScreen title="Projects" addLabel="Add project" onAdd={create}>
+      <ProjectFinder onCreate={create} />
     </DrawerScreen>
   );
 }

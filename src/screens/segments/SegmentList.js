@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Button } from '../../components/Button';
+import { ROWS_UNDER_HEADER } from '../../components/List';
 import { SectionHead, SectionText } from '../../components/Section';
 import { useCommand } from '../../hooks/useCommand';
 import { moveSegment } from '../../redux/commands/segments';
@@ -80,6 +81,7 @@ export function SegmentList({ project, segments, above, below }) {
     <DraggableFlatList
       data={shown}
       keyExtractor={keyExtractor}
+      initialNumToRender={ROWS_UNDER_HEADER}
       renderItem={renderItem}
       onDragEnd={({ from, to }) => move(from, to)}
       activationDistance={DRAG_STARTS_AFTER}
