@@ -19,7 +19,7 @@ export const List = (props) => (
     keyExtractor={keyOf}
     initialNumToRender={7}
     maxToRenderPerBatch={6}
-    windowSize={5}
+    windowSize={3}
     contentContainerStyle={content}
     {...SCROLLS_WITH_KEYBOARD}
     {...props}

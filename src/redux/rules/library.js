@@ -40,12 +40,10 @@ const manufacturerKey = cachedByIdentity((tube) =>
 );
 
 /** Each manufacturer's key and name, in alphabetical order. */
-export const manufacturersOf = (tubes) =>
-  new Map(
-    tubes
-      .map((tube) => [manufacturerKey(tube), tube.manufacturer])
-      .sort(([a], [b]) => compareText(a, b)),
-  );
+export function manufacturersOf(tubes) {
+  const names = new Map(tubes.map((tube) => [manufacturerKey(tube), tube.manufacturer]));
+  return new Map([...names].sort(([a], [b]) => compareText(a, b)));
+}
 
 export const filterTubes = (tubes, { manufacturer, gas }) =>
   tubes.filter(

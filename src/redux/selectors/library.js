@@ -1,8 +1,8 @@
-import { projectIdsUsing } from '../rules/library';
+import { manufacturersOf, projectIdsUsing } from '../rules/library';
 import { hardwareOrder, newestProjectFirst, tubeOrder } from '../rules/order';
 import { where } from '../storage/lookup';
 import { createSortedView } from './sortedView';
-import { createSelector, selectWorkshop } from './workshop';
+import { createSelector } from './workshop';
 
 const tubesInOrder = createSortedView(tubeOrder);
 const hardwareInOrder = createSortedView(hardwareOrder);
@@ -11,16 +11,28 @@ const projectsInOrder = createSortedView(newestProjectFirst);
 export const selectTubes = (state) => tubesInOrder(state.workshop.tubes);
 export const selectHardware = (state) => hardwareInOrder(state.workshop.hardware);
 
+export const selectManufacturers = createSelector([selectTubes], manufacturersOf);
+
+/** It does not depend on the item itself, so saving that leaves the list as it is. */
 export const selectProjectsUsing = createSelector(
-  [selectWorkshop, (state, collection) => collection, (state, collection, id) => id],
-  (workshop, collection, id) => {
-    const users = projectIdsUsing(collection, id, (...query) => where(workshop, ...query));
-    return projectsInOrder(workshop.projects).filter((project) => users.has(project.id));
+  [
+    (state) => state.workshop.projects,
+    (state) => state.workshop.segments,
+    (state) => state.workshop.projectHardware,
+    (state, collection) => collection,
+    (state, collection, id) => id,
+  ],
+  (projects, segments, projectHardware, collection, id) => {
+    const find = (...query) => where({ segments, projectHardware }, ...query);
+    const users = projectIdsUsing(collection, id, find);
+    return projectsInOrder(projects).filter((project) => users.has(project.id));
   },
 );
 
-export function* prepareLibrary({ tubes, hardware, projects }) {
+export function* prepareLibrary(state) {
+  const { tubes, hardware, projects } = state.workshop;
   yield* tubesInOrder.prepare(tubes);
+  yield selectManufacturers(state);
   yield* hardwareInOrder.prepare(hardware);
   yield* projectsInOrder.prepare(projects);
 }

@@ -22,7 +22,7 @@ export function* warmUp(state) {
       yield locate(onePage, collection, '');
     }
   }
-  yield* prepareLibrary(workshop);
+  yield* prepareLibrary(state);
   yield* prepareChoices(state);
   yield* prepareLog(workshop.serviceEntries);
 }

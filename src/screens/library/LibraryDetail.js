@@ -15,6 +15,8 @@ import { selectProjectsUsing } from '../../redux/selectors/library';
 import { PushedScreen, SteadyButton } from '../navigation/frames';
 import { renderWithStatus, useOpenProject } from '../projects/ProjectRow';
 
+const renderProject = ({ item }) => renderWithStatus(item);
+
 /** A tube or hardware item, with the projects that use it. `ifDeleted` says what else that changes. */
 export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
@@ -72,7 +74,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
       <List
         data={projects}
         initialNumToRender={ROWS_UNDER_HEADER}
-        renderItem={({ item: project }) => renderWithStatus(project)}
+        renderItem={renderProject}
         ListHeaderComponent={header}
         ListEmptyComponent={<SectionText>No project uses this {noun}.</SectionText>}
       />

@@ -1,12 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { GASES } from '../../redux/rules/choices';
-import { filterTubes, manufacturersOf, tubeDetails, tubeName } from '../../redux/rules/library';
-import { selectTubes } from '../../redux/selectors/library';
+import { filterTubes, tubeDetails, tubeName } from '../../redux/rules/library';
+import { selectManufacturers, selectTubes } from '../../redux/selectors/library';
 import { selectSettings } from '../../redux/selectors/workshop';
 import { LibraryRow } from '../library/LibraryRow';
 import { DrawerScreen } from '../navigation/frames';
@@ -14,7 +14,7 @@ import { DrawerScreen } from '../navigation/frames';
 export function TubeListScreen({ navigation }) {
   const tubes = useSelector(selectTubes);
   const { pressureUnit } = useSelector(selectSettings);
-  const manufacturers = useMemo(() => manufacturersOf(tubes), [tubes]);
+  const manufacturers = useSelector(selectManufacturers);
   const [chosenManufacturer, setManufacturer] = useState(null);
   const [gas, setGas] = useState(null);
   // A manufacturer's chip goes with its last tube, and must not keep filtering.
