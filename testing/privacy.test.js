@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 
 const read = (path) => readFileSync(path, 'utf8');
@@ -10,34 +10,42 @@ function permissionsIn(path) {
   return ['uses-permission', 'uses-permission-sdk-23'].flatMap((tag) => manifest[tag] ?? []);
 }
 
-function linkedManifests() {
+/** React Native and each autolinked package. */
+let nativePackages;
+beforeAll(() => {
   const config = execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config']);
-  return Object.values(JSON.parse(config).dependencies)
-    .filter(({ platforms }) => platforms.android)
-    .flatMap(({ platforms }) =>
-      ['AndroidManifest.xml', 'AndroidManifestNew.xml'].map(
-        (name) => `${platforms.android.sourceDir}/src/main/${name}`,
-      ),
-    )
-    .filter(existsSync);
-}
+  const { reactNativePath, dependencies } = JSON.parse(config);
+  nativePackages = [reactNativePath, ...Object.values(dependencies).map(({ root }) => root)];
+});
+
+const linkedFiles = (pattern) =>
+  nativePackages.flatMap((root) =>
+    readdirSync(root, { recursive: true })
+      .filter((path) => pattern.test(path))
+      .map((path) => `${root}/${path}`),
+  );
 
 test('no permission from the app or a linked package survives in an Android release', () => {
   const own = ['main', 'release'].flatMap((set) =>
     permissionsIn(`android/app/src/${set}/AndroidManifest.xml`),
   );
   const removed = own.filter((p) => p['tools:node'] === 'remove').map((p) => p['android:name']);
-  const linked = linkedManifests();
+  const linked = linkedFiles(/main.AndroidManifest\w*\.xml$/);
   const asked = [...own, ...linked.flatMap(permissionsIn)].map((p) => p['android:name']);
-  expect(linked).not.toHaveLength(0);
+  expect(linked.length).toBeGreaterThanOrEqual(nativePackages.length);
   expect(asked.filter((name) => !removed.includes(name))).toEqual([]);
 });
 
-test('iOS asks for nothing and declares no collection', () => {
+test('iOS asks for nothing, and neither the app nor a linked package collects or tracks', () => {
   expect(read('ios/NeonSignWorkshop/Info.plist')).not.toMatch(/UsageDescription/);
-  const privacy = read('ios/NeonSignWorkshop/PrivacyInfo.xcprivacy');
-  expect(privacy).toMatch(/<key>NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
-  expect(privacy).toMatch(/<key>NSPrivacyTracking<\/key>\s*<false\/>/);
+  const own = read('ios/NeonSignWorkshop/PrivacyInfo.xcprivacy');
+  expect(own).toMatch(/<key>NSPrivacyTracking<\/key>\s*<false\/>/);
+  const linked = linkedFiles(/\.xcprivacy$/);
+  expect(linked).not.toHaveLength(0);
+  for (const privacy of [own, ...linked.map(read)]) {
+    expect(privacy).toMatch(/<key>NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
+    expect(privacy).not.toMatch(/<key>NSPrivacyTracking<\/key>\s*<true\/>/);
+  }
 });
 
 test.each(['Regular', 'Medium', 'SemiBold'])('Inter %s is linked on both platforms', (weight) => {
