@@ -26,12 +26,17 @@ const STORAGE = {
   message: 'Only src/redux/storage opens the device’s storage.',
 };
 
-/** Bans imports that match `regex` in the app's `files`, and device storage with them. */
-const imports = (files, regex, message, paths = [STORAGE]) => ({
-  files,
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { paths, patterns: [{ regex, message }] }] },
-});
+const TEST_CODE = { regex: '(^|/)testing/', message: 'Test code stays out of the app.' };
+
+/** Bans test code, device storage and any imports that match `regex` in the app's `files`. */
+function imports(files, regex, message, paths = [STORAGE]) {
+  const patterns = regex ? [TEST_CODE, { regex, message }] : [TEST_CODE];
+  return {
+    files,
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { paths, patterns }] },
+  };
+}
 
 export default [
   { ignores: ['dist/', 'build/', 'coverage/', 'android/', 'ios/', 'vendor/'] },
@@ -76,7 +81,7 @@ export default [
       ],
     },
   },
-  imports(APP, '(^|/)testing/', 'Test code stays out of the app.'),
+  imports(APP),
   imports(['src/hooks/**'], '/screens/', 'Hooks do not know screens.'),
   imports(['src/components/**'], 'redux|/(screens|hooks)/', 'Props in, events out.'),
   imports(['src/redux/**'], '/(screens|hooks|components)/', 'Redux does not know the interface.'),
