@@ -2,7 +2,7 @@ import { COLLECTIONS, LIST_NAMES } from '../rules/collections';
 import { locate, where } from '../storage/lookup';
 import { prepareChoices } from './choices';
 import { prepareLibrary } from './library';
-import { prepareSearch } from './projectList';
+import { prepareSearch, selectSuggestedRatings } from './projectList';
 import { prepareLog } from './service';
 
 // Records are looked up by what they refer to, and projects by rating too.
@@ -22,6 +22,7 @@ export function* warmUp(state) {
       yield locate(onePage, collection, '');
     }
   }
+  yield selectSuggestedRatings(state);
   yield* prepareLibrary(state);
   yield* prepareChoices(state);
   yield* prepareLog(workshop.serviceEntries);

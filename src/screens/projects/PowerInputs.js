@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { ChoiceChip } from '../../components/Chip';
 import { Bar } from '../../components/Gauge';
 import { Text } from '../../components/Text';
@@ -20,8 +20,9 @@ import { Input } from '../forms/FormScreen';
 const RECHECK = 'The rating has changed. Recheck this maximum against the maker’s chart.';
 
 function RatingChips({ form, current }) {
+  const store = useStore();
   // Fixed while the form is open, so that the chips do not move under a finger.
-  const ratings = useSelector(selectSuggestedRatings, () => true);
+  const [ratings] = useState(() => selectSuggestedRatings(store.getState()));
   const fill = (rating) =>
     Object.entries(rating).forEach(([name, value]) =>
       form.setValue(name, formatNumber(value), { shouldDirty: true, shouldValidate: true }),
