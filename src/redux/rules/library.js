@@ -93,8 +93,11 @@ const PLACES_USED = {
 
 /** The ids of the projects that use an item. `where(collection, field, value)` finds records. */
 export function projectIdsUsing(collection, id, where) {
-  const uses = PLACES_USED[collection].flatMap(([owner, field]) => where(owner, field, id));
-  return new Set(uses.map((use) => use.projectId));
+  const ids = new Set();
+  for (const [owner, field] of PLACES_USED[collection]) {
+    where(owner, field, id).forEach((use) => ids.add(use.projectId));
+  }
+  return ids;
 }
 
 export const PROJECTS_NAMED = 3;
