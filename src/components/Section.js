@@ -8,6 +8,7 @@ import { color, space, touch } from './theme';
 
 const Head = styled(Spread)`
   min-height: ${touch};
+  align-content: center;
   margin-top: ${space('l')};
   padding: 0 ${space('xs')} 0 ${space('l')};
   border-bottom-width: 1px;
