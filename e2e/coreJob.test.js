@@ -98,3 +98,30 @@ test('a downloaded backup restores the same records', async () => {
   await app.see('Backup imported');
   expect(await app.stored()).toEqual(before);
 });
+
+test('another tab or search starts a scrolled list at its top, and fills the screen', async () => {
+  await app.launch(generateRecords({ projects: 1000 }));
+  const rowAt = (y) =>
+    app.page.evaluate(`document.elementFromPoint(100, ${y}).closest("button")?.textContent`);
+  async function firstAndLastRows() {
+    await app.page.waitForTimeout(1000);
+    return [await rowAt(170), await rowAt(835)];
+  }
+  async function scrollDown() {
+    await app.page.mouse.move(195, 500);
+    await app.page.mouse.wheel(0, 1000);
+    return firstAndLastRows();
+  }
+
+  const atTop = await firstAndLastRows();
+  expect(atTop).toEqual([expect.stringContaining(' mA'), expect.stringContaining(' mA')]);
+  await app.tap('Installed');
+  await scrollDown();
+  await app.tap('Active');
+  expect(await firstAndLastRows()).toEqual(atTop);
+
+  await app.type('Search projects', 'a');
+  expect(await scrollDown()).not.toEqual(atTop);
+  await app.tap('Clear search');
+  expect(await firstAndLastRows()).toEqual(atTop);
+});

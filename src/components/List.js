@@ -1,3 +1,4 @@
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
@@ -12,19 +13,33 @@ const { content } = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 9
 /** How many rows to draw at first in a list whose header takes most of the screen. */
 export const ROWS_UNDER_HEADER = 4;
 
-const keyOf = (item) => item.id;
+const FIRST_ROWS = 7;
 
-export const List = (props) => (
-  <FlatList
-    keyExtractor={keyOf}
-    initialNumToRender={7}
-    maxToRenderPerBatch={6}
-    windowSize={3}
-    contentContainerStyle={content}
-    {...SCROLLS_WITH_KEYBOARD}
-    {...props}
-  />
-);
+// Rows hold no state, so a row's views can go on to show whichever record takes its place.
+const placeOf = (item, index) => String(index);
+
+/** When `restartOn` changes, as a search or filter does, the list goes back to its first rows. */
+export function List({ data, restartOn, ...props }) {
+  const list = useRef(null);
+  const isRestarting = useDeferredValue(restartOn) !== restartOn;
+  useLayoutEffect(() => {
+    if (isRestarting) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [isRestarting]);
+
+  return (
+    <FlatList
+      ref={list}
+      data={isRestarting ? data.slice(0, FIRST_ROWS) : data}
+      keyExtractor={placeOf}
+      initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={6}
+      windowSize={3}
+      contentContainerStyle={content}
+      {...SCROLLS_WITH_KEYBOARD}
+      {...props}
+    />
+  );
+}
 
 // Rows are most of what a list draws, so their styles are built once for each theme.
 const rowStyles = new WeakMap();

@@ -39,7 +39,7 @@ export function PickerScreen({ navigation, route }) {
         <SearchBox label={searchLabel} value={query} onChange={setQuery} />
       </Padded>
       <List
-        key={query}
+        restartOn={query}
         data={records}
         renderItem={renderItem}
         ListEmptyComponent={

@@ -80,8 +80,7 @@ function ProjectFinder({ onCreate }) {
       </Inset>
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
       <List
-        // A new search or tab starts at the top and draws only the first rows.
-        key={`${tab} ${query}`}
+        restartOn={`${tab} ${query}`}
         data={projects}
         renderItem={renderItem}
         ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={onCreate} />}

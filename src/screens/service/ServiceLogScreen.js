@@ -54,7 +54,7 @@ export function ServiceLogScreen({ navigation }) {
         </FilterChips>
       )}
       <List
-        key={`${type} ${leaksOnly}`}
+        restartOn={`${type} ${leaksOnly}`}
         data={entries}
         renderItem={renderItem}
         ListEmptyComponent={empty}

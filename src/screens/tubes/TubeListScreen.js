@@ -68,7 +68,7 @@ export function TubeListScreen({ navigation }) {
         </>
       )}
       <List
-        key={`${manufacturer} ${gas}`}
+        restartOn={`${manufacturer} ${gas}`}
         data={filterTubes(tubes, { manufacturer, gas })}
         renderItem={renderItem}
         ListEmptyComponent={empty}
