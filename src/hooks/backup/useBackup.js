@@ -18,8 +18,8 @@ import { forgetExports, pickFile, writeFile } from './files';
 const SLICE_MS = 60;
 const SHEET_OPENS_MS = 1000;
 
-/** Export, import and Delete all data, for Settings and the recovery screen alike. */
-export function useBackup() {
+/** Export, import and Delete all data. `onReplaced` follows either of the last two. */
+export function useBackup(onReplaced) {
   const store = useStore();
   const dispatch = useDispatch();
   const run = useCommand();
@@ -97,6 +97,7 @@ export function useBackup() {
     const records = await chooseBackup();
     if (!records || !(await confirmReplacing(records))) return;
     if (await withProgress('Importing…', () => run(replaceWorkshop(records)))) {
+      onReplaced?.();
       toast('Backup imported');
     }
   }
@@ -108,6 +109,7 @@ export function useBackup() {
       label: 'Delete everything',
     });
     if (!isConfirmed || !(await run(deleteAllData()))) return;
+    onReplaced?.();
     await forgetExports().then(
       () => toast('All data deleted'),
       () => toast('The records are deleted, but the last export is still in the app’s cache.'),

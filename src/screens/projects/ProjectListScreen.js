@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
+import { AddButton, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { SectionHead, SectionText } from '../../components/Section';
@@ -60,6 +60,13 @@ function ProjectFinder({ onCreate }) {
     selectProjectList(state, tab, query),
   );
 
+  function create() {
+    // A search or another tab would hide the new project.
+    setTab('active');
+    setQuery('');
+    onCreate();
+  }
+
   const renderItem = ({ item, index }) => (
     <>
       {index === 0 && countInTab === 0 && <SectionText>No {tab} jobs match.</SectionText>}
@@ -83,17 +90,17 @@ function ProjectFinder({ onCreate }) {
         restartOn={`${tab} ${query}`}
         data={projects}
         renderItem={renderItem}
-        ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={onCreate} />}
+        ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={create} />}
       />
+      <AddButton label="Add project" onPress={create} />
     </>
   );
 }
 
 export function ProjectListScreen({ navigation }) {
-  const create = () => navigation.navigate('ProjectForm');
   return (
-    <DrawerScreen title="Projects" addLabel="Add project" onAdd={create}>
-      <ProjectFinder onCreate={create} />
+    <DrawerScreen title="Projects">
+      <ProjectFinder onCreate={() => navigation.navigate('ProjectForm')} />
     </DrawerScreen>
   );
 }

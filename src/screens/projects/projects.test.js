@@ -110,3 +110,14 @@ test('deleting names only the parts that there are', async () => {
   await app.tap('Delete');
   await app.see('Deleted for good: the project.');
 });
+
+test('a project added from a search in another tab is shown', async () => {
+  await app.launch();
+  await app.tap('Archived');
+  await app.type('Search projects', 'zig');
+  await app.tap('Add project');
+  await app.type('Name', 'Arrow');
+  await app.tapEach('Save', 'Back');
+  await app.see('Projects');
+  await app.see('Arrow');
+});

@@ -2,8 +2,8 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { useBackup } from '../../hooks/backup/useBackup';
 
-export function BackupActions({ exportLabel = 'Export backup', exportKind }) {
-  const { exportFile, importFile, deleteAll } = useBackup();
+export function BackupActions({ exportLabel = 'Export backup', exportKind, onReplaced }) {
+  const { exportFile, importFile, deleteAll } = useBackup(onReplaced);
   return (
     <Stack $gap="m">
       <Button kind={exportKind} label={exportLabel} onPress={exportFile} />

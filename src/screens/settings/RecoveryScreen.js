@@ -12,7 +12,7 @@ export function RecoveryScreen({ problem }) {
   return (
     <TroubleScreen
       title="Your records could not be read"
-      message={`${problem} Nothing has been changed. Export what is readable before you import or delete.`}
+      message={`${problem} The app has changed nothing. Export what is readable before you import or delete.`}
       label="Retry"
       onPress={retry}
       exportLabel="Export readable data"

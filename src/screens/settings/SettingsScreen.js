@@ -11,13 +11,15 @@ import { selectSettings } from '../../redux/selectors/workshop';
 import { DrawerScreen } from '../navigation/frames';
 import { BackupActions } from './BackupActions';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation, route }) {
   const settings = useSelector(selectSettings);
   const run = useCommand();
   const bind = (name) => ({
     value: settings[name],
     onChange: (value) => run(saveSettings({ [name]: value })),
   });
+  // A search or filter left over from the old records would hide the new ones.
+  const resetOtherScreens = () => navigation.reset({ routes: [route] });
   return (
     <DrawerScreen title="Settings">
       <Scroll>
@@ -36,7 +38,7 @@ export function SettingsScreen() {
           <Text>
             Records live only on this phone. Export is the backup: keep a copy somewhere else.
           </Text>
-          <BackupActions exportKind="primary" />
+          <BackupActions exportKind="primary" onReplaced={resetOtherScreens} />
         </Padded>
       </Scroll>
     </DrawerScreen>

@@ -100,3 +100,25 @@ test('two quick taps share one file', async () => {
   await app.wait();
   expect(phone.shared).toHaveLength(1);
 });
+
+async function openSettingsFromSearch() {
+  await app.launch(recordsOf({ projects: [aProject('Zigzag')] }));
+  await app.type('Search projects', 'zig');
+  await app.open('Settings');
+}
+
+test('an import shows its projects, whatever was searched for before', async () => {
+  await openSettingsFromSearch();
+  await app.importFile(JSON.stringify(backupOf(recordsOf({ projects: [aProject('Arrow')] }))));
+  await app.tapEach('Replace everything', 'Open menu', 'Projects');
+  await app.see('Arrow');
+});
+
+test('Delete all data leaves no record, export or search behind', async () => {
+  await openSettingsFromSearch();
+  await app.exportFile();
+  await app.tapEach('Delete all data', 'Delete everything', 'Open menu', 'Projects');
+  await app.see('No active jobs yet');
+  expect(phone.storage.documents()).toEqual({});
+  expect([...phone.files.keys()]).toEqual([]);
+});
