@@ -19,6 +19,10 @@ export const fold = (text) =>
 
 export const searchTextOf = (...fields) => fold(fields.filter(Boolean).join(' '));
 
+/** Makes one word of a figure and its unit, so that "12mm" and "12 mm" find the same. */
+export const withUnitsJoined = (text) =>
+  text.replace(/(\d)\s+(?=(mm|ft|torr|mbar|kv|ma|v|w)\b)/gi, '$1');
+
 export const searchWords = (query) => fold(query).split(/\s+/).filter(Boolean);
 
 /** The items whose search text, at the same index in `texts`, holds every word. */

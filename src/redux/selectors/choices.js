@@ -1,5 +1,5 @@
 import { describeHardware, describeSegment, describeTube } from '../rules/descriptions';
-import { matching, searchTextOf, searchWords } from '../rules/search';
+import { matching, searchTextOf, searchWords, withUnitsJoined } from '../rules/search';
 import { selectHardware, selectTubes } from './library';
 import { selectSegmentsOf } from './projectDetail';
 import { createSelector, selectSettings } from './workshop';
@@ -7,7 +7,7 @@ import { createSelector, selectSettings } from './workshop';
 /** A selector of the records whose description holds every word of a query. */
 function searchingDescriptions(selectAll, describe) {
   const selectTexts = createSelector([selectAll, selectSettings], (records, settings) =>
-    records.map((record) => searchTextOf(...describe(record, settings))),
+    records.map((record) => withUnitsJoined(searchTextOf(...describe(record, settings)))),
   );
   const selectMatches = createSelector(
     [
@@ -15,7 +15,7 @@ function searchingDescriptions(selectAll, describe) {
       (state, query, projectId) => selectTexts(state, projectId),
       (state, query) => query,
     ],
-    (records, texts, query) => matching(records, texts, searchWords(query)),
+    (records, texts, query) => matching(records, texts, searchWords(withUnitsJoined(query))),
   );
   return (state, query, projectId) =>
     query ? selectMatches(state, query, projectId) : selectAll(state, projectId);
