@@ -24,3 +24,6 @@ export const LENGTH_UNITS = { ft: 'Feet', in: 'Inches' };
 export const PRESSURE_UNITS = { torr: 'torr', mbar: 'mbar' };
 export const GAUGE_UNITS = { ...PRESSURE_UNITS, micron: 'micron' };
 export const RATING_UNITS = { kV: 'kV', mA: 'mA', V: 'V', W: 'W', mm: 'mm', ft: 'ft' };
+
+/** The unit that a type of hardware is rated in, where it has one. */
+export const USUAL_RATING_UNITS = { transformer: 'kV', electrode: 'mA', gto_cable: 'kV' };

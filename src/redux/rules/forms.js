@@ -1,5 +1,7 @@
+import { isInstant } from './dates';
 import { formatNumber } from './numbers';
-import { isRefusal } from './refusal';
+import { voltsForKilovolts } from './power';
+import { isRefusal, refusal } from './refusal';
 import { fieldProblem } from './schemas';
 import { capitalise } from './text';
 import { parseLengthFt, parseNumber } from './typedNumber';
@@ -10,6 +12,15 @@ import { fromStoredUnit, toStoredUnit } from './units';
 export const textCodec = { show: (value) => value ?? '', read: (typed) => typed.trim() || null };
 
 export const choiceCodec = { show: (value) => value ?? '', read: (chosen) => chosen || null };
+
+/** The schema's own message describes a backup's spelling, which a date field cannot take. */
+export const instantCodec = {
+  ...choiceCodec,
+  read(chosen) {
+    if (!isInstant(chosen)) throw refusal('Enter a full date and time, from 1900 on');
+    return chosen;
+  },
+};
 
 export const checkCodec = { show: Boolean, read: Boolean };
 
@@ -25,6 +36,17 @@ export const numberWithUnitCodec = (unitField) => ({
   show: showNumber,
   read: (typed, inputs) => parseNumber(typed, inputs[unitField]),
 });
+
+/** Stricter than the schema, which has to go on accepting every rating in an earlier backup. */
+export const ratingCodec = {
+  show: showNumber,
+  read(typed, { ratingUnit }) {
+    const rating = parseNumber(typed, ratingUnit);
+    const problem = ratingUnit === 'kV' && voltsForKilovolts(rating);
+    if (problem) throw refusal(capitalise(problem));
+    return rating;
+  },
+};
 
 const showIn = (unit) => (value) =>
   value == null ? '' : formatNumber(fromStoredUnit(value, unit), 3);

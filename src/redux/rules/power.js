@@ -3,6 +3,7 @@ import { counted } from './text';
 
 const FEET_PER_ELECTRODE_PAIR = 1;
 const USUAL_MAX_KV = 15;
+const IMPOSSIBLE_KV = 100;
 
 export const hasRating = ({ transformerKv, transformerMa }) =>
   transformerKv != null && transformerMa != null;
@@ -50,6 +51,11 @@ export function footageOf({ totalLengthFt, sectionCount, transformerMaxFt: maxFt
     figures: `${neededFt} of ${formatAmount(maxFt, 'ft', 3)}`,
   };
 }
+
+/** What to tell someone who has typed volts where kV belong, if they have. */
+export const voltsForKilovolts = (value) =>
+  value >= IMPOSSIBLE_KV &&
+  `enter kilovolts: ${formatNumber(value)} V is ${formatNumber(value / 1000)} kV`;
 
 export const kilovoltWarning = (transformerKv) =>
   transformerKv > USUAL_MAX_KV

@@ -15,14 +15,14 @@ import {
   NUMBER_MAX,
   TEXT_MAX_CHARACTERS,
 } from './limits';
-import { denoise, formatCount, formatNumber } from './numbers';
+import { denoise, formatCount } from './numbers';
+import { voltsForKilovolts } from './power';
 import { fitsIn } from './text';
 
 // A message reads as a clause, so that a form can capitalise it and an import can prefix it.
 
 const REQUIRED = true;
 const STRICT = { strict: true };
-const IMPOSSIBLE_KV = 100;
 
 /** `problemWith` returns what is wrong with a value of the right type, or nothing. */
 function field(schema, label, isRequired, problemWith) {
@@ -102,10 +102,10 @@ const whole = (label, min) =>
       `${label} must be a whole number, ${min} or more`,
   );
 
-const kilovolts = checkedNumber('transformer kV', !REQUIRED, (value) =>
-  value >= IMPOSSIBLE_KV
-    ? `enter kilovolts: ${formatNumber(value)} V is ${formatNumber(value / 1000)} kV`
-    : notPositive('transformer kV', value),
+const kilovolts = checkedNumber(
+  'transformer kV',
+  !REQUIRED,
+  (value) => voltsForKilovolts(value) || notPositive('transformer kV', value),
 );
 
 const yesOrNo = (label) =>

@@ -71,7 +71,7 @@ function readWithUnit(text, units, allowFractions) {
   if (word && !unit) {
     throw refusal(
       units[0]
-        ? `Enter this in ${units[0]}, not ${quoted(word)}`
+        ? `Enter this in ${units[0] === 'in' ? 'inches' : units[0]}, not ${quoted(word)}`
         : `Enter the number without ${quoted(word)}`,
     );
   }

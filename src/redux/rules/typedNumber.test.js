@@ -30,6 +30,10 @@ test('lengths take fractions and inches', () => {
   ]);
 });
 
+test('feet where the inches belong are refused in words', () => {
+  expect(feet(`3'6'`)).toBe(`Enter this in inches, not “'”`);
+});
+
 const SLIPS = [...'0159.,-+/ eExk\'"½٣７', '\u00a0', '\u200b', 'kV', 'ft', 'in', '👍', ''];
 
 /** A well-formed entry with a few characters added, dropped or replaced. */

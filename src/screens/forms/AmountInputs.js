@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { SelectField } from '../../components/fields/SelectField';
 import { Column, Columns } from '../../components/layout';
-import { Input } from './FormScreen';
+import { Input } from './Input';
 
 /** A number beside the unit that it is in. */
 export function AmountInputs({ amount, unit }) {

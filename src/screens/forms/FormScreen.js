@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormProvider, useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { useFeedback } from '../../components/Feedback';
 import { Screen, Scroll } from '../../components/Screen';
 import { BAR_TEXT_SCALE } from '../../components/Text';
-import { TextField } from '../../components/fields/TextField';
 import { Padded } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -52,14 +51,3 @@ export function FormScreen({ title, form, toCommand, onSaved, removal, children 
     </Screen>
   );
 }
-
-/** Binds a field component, by default a text field, to the form's input of that name. */
-export function Input({ name, as: Control = TextField, ...props }) {
-  const {
-    field: { value, onChange, onBlur, ref },
-    fieldState: { error },
-  } = useController({ name });
-  return <Control {...{ value, onChange, onBlur, ref }} error={error?.message} {...props} />;
-}
-
-export const NotesInput = () => <Input name="notes" label="Notes" multiline />;

@@ -5,7 +5,8 @@ import { linkKey } from '../../redux/rules/collections';
 import { choiceCodec, numberCodec } from '../../redux/rules/forms';
 import { quoted } from '../../redux/rules/text';
 import { selectRecord } from '../../redux/selectors/workshop';
-import { FormScreen, Input } from '../forms/FormScreen';
+import { FormScreen } from '../forms/FormScreen';
+import { Input } from '../forms/Input';
 import { RecordField } from '../forms/RecordField';
 
 const CODECS = { hardwareId: choiceCodec, quantity: numberCodec() };
@@ -46,6 +47,7 @@ export function HardwareLinkScreen({ route }) {
         name="quantity"
         label="Quantity"
         keyboard="whole"
+        preset={CODECS.quantity.show((otherLink || opened.record).quantity)}
         warning={
           otherLink && `Already linked, quantity ${otherLink.quantity}. Saving replaces that.`
         }

@@ -10,6 +10,18 @@ test('Save as new leaves a finished build with its tube', async () => {
   expect((await app.stored()).tubes.map(({ diameterMm }) => diameterMm)).toEqual([12, 15]);
 });
 
+test('Correct everywhere changes the tube itself, and mbar are stored as torr', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tapEach('Archive', 'Back', 'Open menu', 'Settings', 'mbar');
+  await app.tapEach('Open menu', 'Tube Library', 'Ruby', 'Edit');
+  await app.type('Fill pressure', '20');
+  await app.tapEach('Save', 'Correct everywhere');
+  await app.see('20 mbar');
+  expect((await app.stored()).tubes).toMatchObject([
+    { id: 'Ruby', pressureTorr: expect.closeTo(15.0012, 4) },
+  ]);
+});
+
 test('a linked transformer is flagged until the project has its rating', async () => {
   await app.openArrow(
     { transformerKv: 12 },

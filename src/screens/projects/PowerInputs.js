@@ -15,7 +15,7 @@ import {
   sameRating,
 } from '../../redux/rules/power';
 import { selectSuggestedRatings } from '../../redux/selectors/projectList';
-import { Input } from '../forms/FormScreen';
+import { Input } from '../forms/Input';
 
 const RECHECK = 'The rating has changed. Recheck this maximum against the maker’s chart.';
 

@@ -5,7 +5,8 @@ import { saveProject } from '../../redux/commands/projects';
 import { DAY_KIND } from '../../redux/rules/dates';
 import { choiceCodec, numberCodec, textCodec } from '../../redux/rules/forms';
 import { formatFeet } from '../../redux/rules/units';
-import { FormScreen, Input, NotesInput } from '../forms/FormScreen';
+import { FormScreen } from '../forms/FormScreen';
+import { Input, NotesInput } from '../forms/Input';
 import { PowerInputs } from './PowerInputs';
 
 const CODECS = {

@@ -9,7 +9,8 @@ import { nextSectionNumber } from '../../redux/rules/segments';
 import { quoted } from '../../redux/rules/text';
 import { selectSegmentsOf } from '../../redux/selectors/projectDetail';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { FormScreen, Input, NotesInput } from '../forms/FormScreen';
+import { FormScreen } from '../forms/FormScreen';
+import { Input, NotesInput } from '../forms/Input';
 import { RecordField } from '../forms/RecordField';
 
 const codecsFor = (unit) => ({
@@ -29,15 +30,6 @@ export function SegmentFormScreen({ route }) {
   const { id, isNew, record } = opened;
   const [unit, setUnit] = useState(useSelector(selectSettings).segmentEntryUnit);
   const form = useRecordForm(opened, codecsFor(unit));
-
-  /** The stored length is shown afresh in the new unit; text that the user typed stays. */
-  function changeUnit(newUnit) {
-    const text = form.getValues('lengthFt');
-    const isTyped = text !== lengthCodec(unit).show(record.lengthFt);
-    setUnit(newUnit);
-    form.resetField('lengthFt', { defaultValue: lengthCodec(newUnit).show(record.lengthFt) });
-    if (isTyped) form.setValue('lengthFt', text, { shouldDirty: true });
-  }
 
   const removal = !isNew && {
     label: 'Delete',
@@ -62,10 +54,11 @@ export function SegmentFormScreen({ route }) {
         name="lengthFt"
         label="Length"
         unit={unit}
+        preset={lengthCodec(unit).show(record.lengthFt)}
         keyboard="fraction"
         hint={unit === 'in' && 'From 1.2 to 1200 inches.'}
       />
-      <RadioField label="Measured in" choices={LENGTH_UNITS} value={unit} onChange={changeUnit} />
+      <RadioField label="Measured in" choices={LENGTH_UNITS} value={unit} onChange={setUnit} />
       <Input
         name="sectionNumber"
         label="Section number"

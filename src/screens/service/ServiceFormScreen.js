@@ -7,15 +7,22 @@ import { useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
 import { deleteServiceEntry, saveServiceEntry } from '../../redux/commands/service';
 import { GAUGE_UNITS, SERVICE_TYPES } from '../../redux/rules/choices';
 import { INSTANT_KIND } from '../../redux/rules/dates';
-import { checkCodec, choiceCodec, numberWithUnitCodec, textCodec } from '../../redux/rules/forms';
+import {
+  checkCodec,
+  choiceCodec,
+  instantCodec,
+  numberWithUnitCodec,
+  textCodec,
+} from '../../redux/rules/forms';
 import { selectSettings } from '../../redux/selectors/workshop';
 import { AmountInputs } from '../forms/AmountInputs';
-import { FormScreen, Input, NotesInput } from '../forms/FormScreen';
+import { FormScreen } from '../forms/FormScreen';
+import { Input, NotesInput } from '../forms/Input';
 import { RecordField } from '../forms/RecordField';
 
 const CODECS = {
   type: choiceCodec,
-  performedAt: choiceCodec,
+  performedAt: instantCodec,
   projectId: choiceCodec,
   segmentId: choiceCodec,
   tubeId: choiceCodec,

@@ -58,3 +58,10 @@ test('a leak’s location stays on the form while it is emptied', async () => {
   await app.type('Leak location', '');
   await app.see('Leak location');
 });
+
+test('a time before 1900 is refused in the form’s own terms', async () => {
+  await app.openArrow();
+  await app.tap('Add service entry');
+  await app.pickDate('Date and time', new Date(1850, 2, 5, 14, 10));
+  await app.see('Enter a full date and time, from 1900 on');
+});

@@ -6,7 +6,7 @@ import { GASES } from '../../redux/rules/choices';
 import { choiceCodec, numberCodec, pressureCodec, textCodec } from '../../redux/rules/forms';
 import { pressureWarning } from '../../redux/rules/library';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { Input, NotesInput } from '../forms/FormScreen';
+import { Input, NotesInput } from '../forms/Input';
 import { LibraryForm } from '../library/LibraryForm';
 
 const codecsFor = (pressureUnit) => ({
