@@ -15,8 +15,9 @@ export const ROWS_UNDER_HEADER = 4;
 
 const FIRST_ROWS = 7;
 
-// Rows hold no state, so a row's views can go on to show whichever record takes its place.
-const placeOf = (item, index) => String(index);
+// Rows hold no state, so the first ones go on to show whichever records a search puts there.
+// The others follow their records, and are not redrawn when one is added above them.
+const keyOf = (item, index) => (index < FIRST_ROWS ? `place ${index}` : `record ${item.id}`);
 
 /** When `restartOn` changes, as a search or filter does, the list goes back to its first rows. */
 export function List({ data, restartOn, ...props }) {
@@ -30,7 +31,7 @@ export function List({ data, restartOn, ...props }) {
     <FlatList
       ref={list}
       data={isRestarting ? data.slice(0, FIRST_ROWS) : data}
-      keyExtractor={placeOf}
+      keyExtractor={keyOf}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={6}
       windowSize={3}
