@@ -37,12 +37,14 @@ export const numberWithUnitCodec = (unitField) => ({
   read: (typed, inputs) => parseNumber(typed, inputs[unitField]),
 });
 
+const anyRating = numberWithUnitCodec('ratingUnit');
+
 /** Stricter than the schema, which has to go on accepting every rating in an earlier backup. */
 export const ratingCodec = {
-  show: showNumber,
-  read(typed, { ratingUnit }) {
-    const rating = parseNumber(typed, ratingUnit);
-    const problem = ratingUnit === 'kV' && voltsForKilovolts(rating);
+  ...anyRating,
+  read(typed, inputs) {
+    const rating = anyRating.read(typed, inputs);
+    const problem = inputs.ratingUnit === 'kV' && voltsForKilovolts(rating);
     if (problem) throw refusal(capitalise(problem));
     return rating;
   },
