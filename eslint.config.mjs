@@ -38,6 +38,16 @@ function imports(files, regex, message, paths = [STORAGE]) {
   };
 }
 
+const onlyImports = (target, from, except, message) => ({ target, from, except, message });
+
+const AREAS = ['projects', 'tubes', 'hardware', 'service', 'settings', 'shared'];
+const ZONES = [
+  ...AREAS.map((area) =>
+    onlyImports(`src/screens/${area}`, 'src/screens', [area, 'shared'], 'Move it to shared.'),
+  ),
+  onlyImports('src/redux/rules', 'src', ['redux/rules'], 'Rules are pure functions.'),
+];
+
 export default [
   { ignores: ['dist/', 'build/', 'coverage/', 'android/', 'ios/', 'vendor/'] },
   js.configs.recommended,
@@ -91,7 +101,12 @@ export default [
     'Storage imports only rules and itself.',
     [],
   ),
-  imports(['src/redux/rules/**'], '^(?!yup$|\\./\\w+$)', 'Rules import only yup and each other.'),
+  imports(['src/redux/rules/**'], '^(?!yup$|\\.)', 'Rules import only yup and each other.'),
+  {
+    files: APP,
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] },
+  },
   {
     files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/browser/**'],
     languageOptions: { globals: globals.browser },

@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '../src/redux/rules/dates';
+import { formatDay, localDay } from '../src/redux/rules/format/dates';
 import { generateRecords } from './generator';
 import { aProject, aSegment, aTube, recordsOf } from './records';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../src/redux/rules/collections';
+import { DEFAULT_SETTINGS } from '../src/redux/rules/records/collections';
 import { createRepository } from '../src/redux/storage/repository';
 import { createMemoryStorage } from './memoryStorage';
 

@@ -1,5 +1,5 @@
-import { mapCollections } from '../src/redux/rules/collections';
-import { utf8Length } from '../src/redux/rules/text';
+import { mapCollections } from '../src/redux/rules/records/collections';
+import { utf8Length } from '../src/redux/rules/format/text';
 import { readDocuments } from '../src/redux/storage/documents';
 import { list } from '../src/redux/storage/lookup';
 

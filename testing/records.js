@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, mapCollections } from '../src/redux/rules/collections';
+import { DEFAULT_SETTINGS, mapCollections } from '../src/redux/rules/records/collections';
 
 // Small valid records for a test to adjust. Each takes its id from what it is called.
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
-import { inputsOf, readForm } from '../redux/rules/forms';
+import { inputsOf, readForm } from '../redux/rules/input/forms';
 import { selectRecord } from '../redux/selectors/workshop';
 import { useDiscardGuard } from './useDiscardGuard';
 

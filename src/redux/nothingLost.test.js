@@ -10,8 +10,8 @@ import * as projects from './commands/projects';
 import * as segments from './commands/segments';
 import * as service from './commands/service';
 import * as workshop from './commands/workshop';
-import { checkBackup } from './rules/backupImport';
-import { DEFAULT_SETTINGS, LIST_NAMES } from './rules/collections';
+import { checkBackup } from './rules/backup/import';
+import { DEFAULT_SETTINGS, LIST_NAMES } from './rules/records/collections';
 import { isRefusal } from './rules/refusal';
 import { createSortedView } from './selectors/sortedView';
 

@@ -1,7 +1,7 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { decode, encode } from 'js-base64';
 import RNFS from 'react-native-fs';
-import { checkFileSize, emptyFile, notUtf8 } from '../../redux/rules/backupImport';
+import { checkFileSize, emptyFile, notUtf8 } from '../../redux/rules/backup/import';
 import { shareFile } from './shareFile';
 
 // Text crosses as base64, because react-native-fs converts UTF-8 ten times more slowly.

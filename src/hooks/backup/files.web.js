@@ -1,4 +1,4 @@
-import { checkFileSize, notUtf8 } from '../../redux/rules/backupImport';
+import { checkFileSize, notUtf8 } from '../../redux/rules/backup/import';
 
 let lastExportUrl;
 

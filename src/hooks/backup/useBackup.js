@@ -6,8 +6,8 @@ import {
   deleteAllData,
   replaceWorkshop,
 } from '../../redux/commands/workshop';
-import { checkBackup } from '../../redux/rules/backupImport';
-import { describeCounts, mapCollections } from '../../redux/rules/collections';
+import { checkBackup } from '../../redux/rules/backup/import';
+import { describeCounts, mapCollections } from '../../redux/rules/records/collections';
 import { isRefusal } from '../../redux/rules/refusal';
 import { selectIsReady, selectRecordCounts } from '../../redux/selectors/workshop';
 import { inSlices, letScreenDraw } from '../inSlices';

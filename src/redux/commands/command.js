@@ -1,7 +1,7 @@
-import { COLLECTIONS, referenceProblem, sameValue } from '../rules/collections';
-import { localDay } from '../rules/dates';
+import { COLLECTIONS, referenceProblem, sameValue } from '../rules/records/collections';
+import { localDay } from '../rules/format/dates';
 import { refusal } from '../rules/refusal';
-import { createRecordChecker } from '../rules/schemas';
+import { createRecordChecker } from '../rules/records/schemas';
 import { workshopStored } from '../workshopSlice';
 
 /** A thunk that updates Redux only after `change` has reached storage. */

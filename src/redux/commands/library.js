@@ -1,5 +1,5 @@
-import { COLLECTIONS, linkKey } from '../rules/collections';
-import { inUseMessage, projectIdsUsing } from '../rules/library';
+import { COLLECTIONS, linkKey } from '../rules/records/collections';
+import { inUseMessage, projectIdsUsing } from '../rules/trade/library';
 import { refusal } from '../rules/refusal';
 import { command, existing, markUpdated, saveChecked, saveForm, unlink } from './command';
 

@@ -1,7 +1,7 @@
 import { refusal } from '../rules/refusal';
-import { repeatOf } from '../rules/repeat';
-import { inLayoutOrder } from '../rules/segments';
-import { sameStanding, standingAfter, standingOf } from '../rules/status';
+import { repeatOf } from '../rules/trade/repeat';
+import { inLayoutOrder } from '../rules/trade/segments';
+import { sameStanding, standingAfter, standingOf } from '../rules/trade/status';
 import { command, existing, saveForm, unlink } from './command';
 
 export const saveProject = command((records, form, { now }) =>

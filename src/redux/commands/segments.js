@@ -1,4 +1,4 @@
-import { inLayoutOrder, moved, nextPosition } from '../rules/segments';
+import { inLayoutOrder, moved, nextPosition } from '../rules/trade/segments';
 import { command, existing, markUpdated, saveForm, unlink } from './command';
 
 export const saveSegment = command((records, { projectId, ...form }, { now }) => {

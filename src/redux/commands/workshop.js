@@ -1,5 +1,5 @@
-import { backupFileName, backupPieces, rescueFileName } from '../rules/backupExport';
-import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/collections';
+import { backupFileName, backupPieces, rescueFileName } from '../rules/backup/export';
+import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/records/collections';
 import { isRefusal } from '../rules/refusal';
 import { readFailed } from '../workshopSlice';
 import { command, saveChecked, storageFirst } from './command';

@@ -1,5 +1,5 @@
-import { manufacturersOf, projectIdsUsing } from '../rules/library';
-import { hardwareOrder, newestProjectFirst, tubeOrder } from '../rules/order';
+import { manufacturersOf, projectIdsUsing } from '../rules/trade/library';
+import { hardwareOrder, newestProjectFirst, tubeOrder } from '../rules/trade/order';
 import { where } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createSelector } from './workshop';
@@ -28,11 +28,3 @@ export const selectProjectsUsing = createSelector(
     return projectsInOrder(projects).filter((project) => users.has(project.id));
   },
 );
-
-export function* prepareLibrary(state) {
-  const { tubes, hardware, projects } = state.workshop;
-  yield* tubesInOrder.prepare(tubes);
-  yield selectManufacturers(state);
-  yield* hardwareInOrder.prepare(hardware);
-  yield* projectsInOrder.prepare(projects);
-}

@@ -1,8 +1,8 @@
-import { differencesBetween, reasonToRecheckMaximum } from '../rules/differences';
-import { glassOf } from '../rules/library';
-import { hardwareOrder, newestEntryFirst, newestProjectFirst } from '../rules/order';
-import { earlierBuilds } from '../rules/ratings';
-import { inLayoutOrder } from '../rules/segments';
+import { differencesBetween, reasonToRecheckMaximum } from '../rules/trade/differences';
+import { glassOf } from '../rules/trade/library';
+import { hardwareOrder, newestEntryFirst, newestProjectFirst } from '../rules/trade/order';
+import { earlierBuilds } from '../rules/trade/ratings';
+import { inLayoutOrder } from '../rules/trade/segments';
 import { get, where } from '../storage/lookup';
 import { createSelector, selectWorkshop } from './workshop';
 

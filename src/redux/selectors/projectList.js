@@ -1,13 +1,11 @@
 import { cachedByIdentity } from '../rules/cache';
-import { STATUSES } from '../rules/choices';
-import { PROJECT_ORDER } from '../rules/order';
-import { suggestRatings } from '../rules/ratings';
-import { matching, searchTextOf, searchWords } from '../rules/search';
+import { STATUS_NAMES } from '../rules/records/vocabulary';
+import { PROJECT_ORDER } from '../rules/trade/order';
+import { suggestRatings } from '../rules/trade/ratings';
+import { matching, searchTextOf, searchWords } from '../rules/input/search';
 import { flatten } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createCounter, createSelector } from './workshop';
-
-const STATUS_NAMES = Object.keys(STATUSES);
 
 const perStatus = (make) =>
   Object.fromEntries(
@@ -54,12 +52,3 @@ export const selectProjectChoices = createSelector(
 export const selectSuggestedRatings = createSelector([selectPages], (pages) =>
   suggestRatings(flatten(pages)),
 );
-
-/** Does ahead of time, in small steps, the folding and sorting that the first search needs. */
-export function* prepareSearch(pages) {
-  for (const page of pages) yield searchTextsFor(page);
-  for (const status of STATUS_NAMES) {
-    yield* views[status].prepare(pages);
-    yield searchTextsFor(views[status](pages));
-  }
-}

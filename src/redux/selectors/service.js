@@ -1,12 +1,10 @@
-import { newestEntryFirst } from '../rules/order';
-import { filterEntries, isOpenLeak } from '../rules/service';
+import { newestEntryFirst } from '../rules/trade/order';
+import { filterEntries, isOpenLeak } from '../rules/trade/service';
 import { where } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createCounter, createSelector } from './workshop';
 
 const entriesInOrder = createSortedView(newestEntryFirst);
-
-export const prepareLog = entriesInOrder.prepare;
 
 export const selectOpenLeakCount = createCounter('serviceEntries', isOpenLeak);
 

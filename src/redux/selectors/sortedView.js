@@ -44,18 +44,8 @@ export function createSortedView(compare, include = () => true) {
     seenPages = pages;
   }
 
-  function view(pages) {
+  return (pages) => {
     if (pages !== seenPages) update(pages);
     return sorted;
-  }
-
-  /** Does the sorting ahead of time, a page at a step. */
-  view.prepare = function* prepare(pages) {
-    for (;;) {
-      const [, ...later] = pagesOnlyIn(pages, seenPages);
-      if (later.length === 0) return yield view(pages);
-      yield view(pagesOnlyIn(pages, later));
-    }
   };
-  return view;
 }

@@ -1,6 +1,6 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { cachedByIdentity } from '../rules/cache';
-import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/collections';
+import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/records/collections';
 import { count, get } from '../storage/lookup';
 
 /** Remembers only the last result. The default memoiser would keep one for every search typed. */

@@ -1,6 +1,7 @@
-import { COLLECTION_NAMES, mapCollections } from '../rules/collections';
+import { COLLECTION_NAMES, mapCollections } from '../rules/records/collections';
+import { STATUS_NAMES } from '../rules/records/vocabulary';
 import { refusal } from '../rules/refusal';
-import { quoted } from '../rules/text';
+import { quoted } from '../rules/format/text';
 
 export const FORMAT_KEY = 'format';
 const STORAGE_VERSION = 1;
@@ -23,8 +24,7 @@ const isText = (value) => typeof value === 'string';
 
 // Enough to tell a page of the wrong shape. The full schemas would slow every launch.
 const HAS_SHAPE = {
-  projects: (r) =>
-    isText(r.id) && isText(r.name) && ['active', 'installed', 'archived'].includes(r.status),
+  projects: (r) => isText(r.id) && isText(r.name) && STATUS_NAMES.includes(r.status),
   segments: (r) => isText(r.id) && isText(r.projectId) && r.lengthFt > 0,
   tubes: (r) => isText(r.id) && isText(r.colorCode) && isText(r.manufacturer),
   hardware: (r) => isText(r.id) && isText(r.name) && isText(r.type),

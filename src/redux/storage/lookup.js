@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../rules/cache';
-import { COLLECTIONS } from '../rules/collections';
+import { COLLECTIONS } from '../rules/records/collections';
 
 // A workshop holds each collection as an array of pages, and a page is never changed in place.
 // So an index is built for a page when it is first needed, and outlives every save to other pages.

@@ -1,8 +1,8 @@
-import { COLLECTION_NAMES, mapCollections } from '../rules/collections';
-import { RECORDS_MAX_BYTES } from '../rules/limits';
+import { COLLECTION_NAMES, mapCollections } from '../rules/records/collections';
+import { RECORDS_MAX_BYTES } from '../rules/records/limits';
 import { refusal } from '../rules/refusal';
-import { totalsOf } from '../rules/segments';
-import { utf8Length } from '../rules/text';
+import { totalsOf } from '../rules/trade/segments';
+import { utf8Length } from '../rules/format/text';
 import {
   FORMAT_KEY,
   KEYS_PER_WRITE,

@@ -1,5 +1,5 @@
-import { COLLECTIONS, mapCollections } from '../rules/collections';
-import { totalsOf } from '../rules/segments';
+import { COLLECTIONS, mapCollections } from '../rules/records/collections';
+import { totalsOf } from '../rules/trade/segments';
 import { get, list, where } from './lookup';
 
 /**

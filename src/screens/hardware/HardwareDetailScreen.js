@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
-import { HARDWARE_TYPES } from '../../redux/rules/choices';
-import { hardwareRating } from '../../redux/rules/library';
+import { HARDWARE_TYPES } from '../../redux/rules/records/vocabulary';
+import { hardwareRating } from '../../redux/rules/trade/library';
 import { selectRecord } from '../../redux/selectors/workshop';
-import { LibraryDetail } from '../library/LibraryDetail';
-import { DeletedScreen } from '../navigation/frames';
+import { LibraryDetail } from '../shared/library/LibraryDetail';
+import { DeletedScreen } from '../shared/frames';
 
 export function HardwareDetailScreen({ route }) {
   const item = useSelector((state) => selectRecord(state, 'hardware', route.params.id));

@@ -1,11 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '../../components/fields/SelectField';
 import { useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
-import { HARDWARE_TYPES, RATING_UNITS, USUAL_RATING_UNITS } from '../../redux/rules/choices';
-import { choiceCodec, ratingCodec, textCodec } from '../../redux/rules/forms';
-import { AmountInputs } from '../forms/AmountInputs';
-import { Input, NotesInput } from '../forms/Input';
-import { LibraryForm } from '../library/LibraryForm';
+import {
+  HARDWARE_TYPES,
+  RATING_UNITS,
+  USUAL_RATING_UNITS,
+} from '../../redux/rules/records/vocabulary';
+import { choiceCodec, ratingCodec, textCodec } from '../../redux/rules/input/forms';
+import { AmountInputs } from '../shared/forms/AmountInputs';
+import { Input, NotesInput } from '../shared/forms/Input';
+import { LibraryForm } from '../shared/library/LibraryForm';
 
 const CODECS = {
   name: textCodec,

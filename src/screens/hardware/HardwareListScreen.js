@@ -2,10 +2,10 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
-import { hardwareDetails } from '../../redux/rules/library';
+import { hardwareDetails } from '../../redux/rules/trade/library';
 import { selectHardware } from '../../redux/selectors/library';
-import { LibraryRow } from '../library/LibraryRow';
-import { DrawerScreen } from '../navigation/frames';
+import { LibraryRow } from '../shared/library/LibraryRow';
+import { DrawerScreen } from '../shared/frames';
 
 const renderItem = ({ item }) => (
   <LibraryRow

@@ -2,16 +2,15 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
-import { useWarmUp } from '../../hooks/useWarmUp';
-import { PickerScreen } from '../forms/PickerScreen';
+import { PickerScreen } from '../shared/forms/PickerScreen';
 import { HardwareDetailScreen } from '../hardware/HardwareDetailScreen';
 import { HardwareFormScreen } from '../hardware/HardwareFormScreen';
-import { HardwareLinkScreen } from '../hardware/HardwareLinkScreen';
+import { HardwareLinkScreen } from '../projects/HardwareLinkScreen';
 import { HardwareListScreen } from '../hardware/HardwareListScreen';
-import { ProjectDetailScreen } from '../projects/ProjectDetailScreen';
-import { ProjectFormScreen } from '../projects/ProjectFormScreen';
+import { ProjectDetailScreen } from '../projects/detail/ProjectDetailScreen';
+import { ProjectFormScreen } from '../projects/form/ProjectFormScreen';
 import { ProjectListScreen } from '../projects/ProjectListScreen';
-import { SegmentFormScreen } from '../segments/SegmentFormScreen';
+import { SegmentFormScreen } from '../projects/segments/SegmentFormScreen';
 import { ServiceFormScreen } from '../service/ServiceFormScreen';
 import { ServiceLogScreen } from '../service/ServiceLogScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -49,7 +48,6 @@ function Home() {
 
 // Forms sit in a stack above the drawer, since the discard guard cannot see a drawer switch.
 export function Navigator() {
-  useWarmUp();
   const { colors, isDark } = useTheme();
   const theme = {
     ...DefaultTheme,

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { Padded, Spread } from '../../components/layout';
 import { radius, space } from '../../components/theme';
-import { formatCount } from '../../redux/rules/numbers';
-import { counted } from '../../redux/rules/text';
+import { formatCount } from '../../redux/rules/format/numbers';
+import { counted } from '../../redux/rules/format/text';
 import { selectStatusCount } from '../../redux/selectors/projectList';
 import { selectOpenLeakCount } from '../../redux/selectors/service';
 

@@ -7,11 +7,11 @@ import { SectionHead, SectionText } from '../../components/Section';
 import { Tabs } from '../../components/Tabs';
 import { SearchBox } from '../../components/fields/TextField';
 import { Inset } from '../../components/layout';
-import { STATUSES } from '../../redux/rules/choices';
-import { formatCount } from '../../redux/rules/numbers';
+import { STATUSES } from '../../redux/rules/records/vocabulary';
+import { formatCount } from '../../redux/rules/format/numbers';
 import { selectProjectList, selectStatusCount } from '../../redux/selectors/projectList';
-import { DrawerScreen } from '../navigation/frames';
-import { ProjectRow } from './ProjectRow';
+import { DrawerScreen } from '../shared/frames';
+import { ProjectRow } from '../shared/ProjectRow';
 
 const EMPTY_MESSAGES = {
   active: 'Record a sign once, and repeat it years later with one tap.',

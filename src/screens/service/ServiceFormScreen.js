@@ -5,20 +5,20 @@ import { SelectField } from '../../components/fields/SelectField';
 import { useOnceFilled } from '../../hooks/useOnceFilled';
 import { useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
 import { deleteServiceEntry, saveServiceEntry } from '../../redux/commands/service';
-import { GAUGE_UNITS, SERVICE_TYPES } from '../../redux/rules/choices';
-import { INSTANT_KIND } from '../../redux/rules/dates';
+import { GAUGE_UNITS, SERVICE_TYPES } from '../../redux/rules/records/vocabulary';
+import { INSTANT_KIND } from '../../redux/rules/format/dates';
 import {
   checkCodec,
   choiceCodec,
   instantCodec,
   numberWithUnitCodec,
   textCodec,
-} from '../../redux/rules/forms';
+} from '../../redux/rules/input/forms';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { AmountInputs } from '../forms/AmountInputs';
-import { FormScreen } from '../forms/FormScreen';
-import { Input, NotesInput } from '../forms/Input';
-import { RecordField } from '../forms/RecordField';
+import { AmountInputs } from '../shared/forms/AmountInputs';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { Input, NotesInput } from '../shared/forms/Input';
+import { RecordField } from '../shared/forms/RecordField';
 
 const CODECS = {
   type: choiceCodec,

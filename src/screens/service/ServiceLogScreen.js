@@ -4,10 +4,10 @@ import { Button } from '../../components/Button';
 import { ChoiceChip, FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
-import { SERVICE_TYPES } from '../../redux/rules/choices';
+import { SERVICE_TYPES } from '../../redux/rules/records/vocabulary';
 import { selectServiceLog } from '../../redux/selectors/service';
-import { DrawerScreen } from '../navigation/frames';
-import { ServiceRow } from './ServiceRow';
+import { DrawerScreen } from '../shared/frames';
+import { ServiceRow } from '../shared/ServiceRow';
 
 const NO_FILTERS = { type: null, leaksOnly: false };
 

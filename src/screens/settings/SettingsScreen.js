@@ -6,9 +6,9 @@ import { RadioField } from '../../components/fields/RadioField';
 import { Padded } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
 import { saveSettings } from '../../redux/commands/workshop';
-import { LENGTH_UNITS, PRESSURE_UNITS } from '../../redux/rules/choices';
+import { LENGTH_UNITS, PRESSURE_UNITS } from '../../redux/rules/records/vocabulary';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { DrawerScreen } from '../navigation/frames';
+import { DrawerScreen } from '../shared/frames';
 import { BackupActions } from './BackupActions';
 
 export function SettingsScreen({ navigation, route }) {

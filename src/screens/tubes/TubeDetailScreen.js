@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
-import { GASES } from '../../redux/rules/choices';
-import { formatAmount } from '../../redux/rules/numbers';
-import { counted, joinParts } from '../../redux/rules/text';
-import { formatPressure } from '../../redux/rules/units';
+import { GASES } from '../../redux/rules/records/vocabulary';
+import { formatAmount } from '../../redux/rules/format/numbers';
+import { counted, joinParts } from '../../redux/rules/format/text';
+import { formatPressure } from '../../redux/rules/format/units';
 import { selectEntryCountFor } from '../../redux/selectors/service';
 import { selectRecord, selectSettings } from '../../redux/selectors/workshop';
-import { LibraryDetail } from '../library/LibraryDetail';
-import { DeletedScreen } from '../navigation/frames';
+import { LibraryDetail } from '../shared/library/LibraryDetail';
+import { DeletedScreen } from '../shared/frames';
 
 export function TubeDetailScreen({ route }) {
   const { id } = route.params;

@@ -2,12 +2,12 @@ import { useSelector } from 'react-redux';
 import { SelectField } from '../../components/fields/SelectField';
 import { useOnceFilled } from '../../hooks/useOnceFilled';
 import { useLiveFields, useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
-import { GASES } from '../../redux/rules/choices';
-import { choiceCodec, numberCodec, pressureCodec, textCodec } from '../../redux/rules/forms';
-import { pressureWarning } from '../../redux/rules/library';
+import { GASES } from '../../redux/rules/records/vocabulary';
+import { choiceCodec, numberCodec, pressureCodec, textCodec } from '../../redux/rules/input/forms';
+import { pressureWarning } from '../../redux/rules/trade/library';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { Input, NotesInput } from '../forms/Input';
-import { LibraryForm } from '../library/LibraryForm';
+import { Input, NotesInput } from '../shared/forms/Input';
+import { LibraryForm } from '../shared/library/LibraryForm';
 
 const codecsFor = (pressureUnit) => ({
   manufacturer: textCodec,

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
-import { GASES } from '../../redux/rules/choices';
-import { filterTubes, tubeDetails, tubeName } from '../../redux/rules/library';
+import { GASES } from '../../redux/rules/records/vocabulary';
+import { filterTubes, tubeDetails, tubeName } from '../../redux/rules/trade/library';
 import { selectManufacturers, selectTubes } from '../../redux/selectors/library';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { LibraryRow } from '../library/LibraryRow';
-import { DrawerScreen } from '../navigation/frames';
+import { LibraryRow } from '../shared/library/LibraryRow';
+import { DrawerScreen } from '../shared/frames';
 
 export function TubeListScreen({ navigation }) {
   const tubes = useSelector(selectTubes);

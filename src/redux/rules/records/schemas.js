@@ -1,0 +1,222 @@
+import { boolean, mixed, number, string } from 'yup';
+import {
+  GASES,
+  GAUGE_UNITS,
+  HARDWARE_TYPES,
+  LENGTH_UNITS,
+  PRESSURE_UNITS,
+  SERVICE_TYPES,
+  STATUSES,
+} from './vocabulary';
+import { isDay, isInstant } from '../format/dates';
+import {
+  NAME_MAX_CHARACTERS,
+  NOTES_MAX_CHARACTERS,
+  NUMBER_MAX,
+  TEXT_MAX_CHARACTERS,
+} from './limits';
+import { denoise, formatCount } from '../format/numbers';
+import { voltsForKilovolts } from '../trade/power';
+import { fitsIn } from '../format/text';
+
+// A message reads as a clause, so that a form can capitalise it and an import can prefix it.
+
+const REQUIRED = true;
+const STRICT = { strict: true };
+
+/** `problemWith` returns what is wrong with a value of the right type, or nothing. */
+function field(schema, label, isRequired, problemWith) {
+  return schema.nullable().test((value, { createError }) => {
+    const problem = value == null ? isRequired && `${label} is required` : problemWith(value);
+    // As a function, because yup would read ${…} in a string as a template.
+    return !problem || createError({ message: () => problem });
+  });
+}
+
+const checkedText = (label, isRequired, problemWith) =>
+  field(string().typeError(`${label} must be text`), label, isRequired, problemWith);
+
+const text = (label, isRequired, max = TEXT_MAX_CHARACTERS) =>
+  checkedText(label, isRequired, (value) => {
+    if (isRequired && !value.trim()) return `${label} is required`;
+    return !fitsIn(value, max) && `${label} must be at most ${formatCount(max)} characters`;
+  });
+
+const id = (label, isRequired) =>
+  checkedText(
+    label,
+    isRequired,
+    (value) =>
+      !(value && fitsIn(value, TEXT_MAX_CHARACTERS)) &&
+      `${label} must be 1–${TEXT_MAX_CHARACTERS} characters`,
+  );
+
+const choice = (label, isRequired, choices) => {
+  const values = Object.keys(choices);
+  return checkedText(
+    label,
+    isRequired,
+    (value) => !values.includes(value) && `${label} must be one of ${values.join(', ')}`,
+  );
+};
+
+const day = (label) =>
+  checkedText(
+    label,
+    !REQUIRED,
+    (value) => !isDay(value) && `${label} must be a real day from 1900 on, such as 2027-03-05`,
+  );
+
+const instant = (label) =>
+  checkedText(
+    label,
+    REQUIRED,
+    (value) =>
+      !isInstant(value) && `${label} must be a full date and time, such as 2027-03-05T14:10:00Z`,
+  );
+
+const checkedNumber = (label, isRequired, problemWith) =>
+  field(
+    number().typeError(`${label} must be a number`),
+    label,
+    isRequired,
+    (value) => problemWith(value) || (value > NUMBER_MAX && `${label} is too large`),
+  );
+
+const notPositive = (label, value) => value <= 0 && `${label} must be above 0`;
+
+const positive = (label) => checkedNumber(label, !REQUIRED, (value) => notPositive(label, value));
+
+const within = (label, isRequired, min, max, unit) =>
+  checkedNumber(label, isRequired, (value) => {
+    const clean = denoise(value);
+    return (clean < min || clean > max) && `${label} must be ${min}–${max} ${unit}`;
+  });
+
+const whole = (label, min) =>
+  checkedNumber(
+    label,
+    REQUIRED,
+    (value) =>
+      !(Number.isInteger(value) && value >= min) &&
+      `${label} must be a whole number, ${min} or more`,
+  );
+
+const kilovolts = checkedNumber(
+  'transformer kV',
+  !REQUIRED,
+  (value) => voltsForKilovolts(value) || notPositive('transformer kV', value),
+);
+
+const yesOrNo = (label) =>
+  field(boolean().typeError(`${label} must be true or false`), label, REQUIRED, () => false);
+
+const notes = text('notes', !REQUIRED, NOTES_MAX_CHARACTERS);
+const recomputed = mixed().nullable();
+
+/** For each collection, the schema of each field. */
+export const SCHEMAS = {
+  projects: {
+    id: id('id', REQUIRED),
+    name: text('name', REQUIRED, NAME_MAX_CHARACTERS),
+    clientLocation: text('client location'),
+    installDate: day('installation date'),
+    status: choice('status', REQUIRED, STATUSES),
+    transformerKv: kilovolts,
+    transformerMa: positive('transformer mA'),
+    transformerMaxFt: positive('maximum footage'),
+    estimatedLoadMa: within('load', !REQUIRED, 1, 120, 'mA'),
+    totalLengthFt: recomputed,
+    sectionCount: recomputed,
+    sourceProjectId: id('source project'),
+    notes,
+    createdAt: instant('creation time'),
+    updatedAt: instant('update time'),
+  },
+  segments: {
+    id: id('id', REQUIRED),
+    projectId: id('project', REQUIRED),
+    position: whole('position', 0),
+    sectionNumber: whole('section number', 1),
+    label: text('label', REQUIRED),
+    tubeId: id('tube'),
+    hardwareId: id('hardware'),
+    lengthFt: within('length', REQUIRED, 0.1, 100, 'ft'),
+    notes,
+  },
+  tubes: {
+    id: id('id', REQUIRED),
+    manufacturer: text('manufacturer', REQUIRED),
+    productCode: text('product code'),
+    colorCode: text('colour code', REQUIRED),
+    diameterMm: within('diameter', REQUIRED, 4, 25, 'mm'),
+    gas: choice('gas', REQUIRED, GASES),
+    gasNote: text('gas note'),
+    pressureTorr: positive('fill pressure'),
+    coating: text('coating'),
+    notes,
+    createdAt: instant('creation time'),
+  },
+  hardware: {
+    id: id('id', REQUIRED),
+    name: text('name', REQUIRED),
+    type: choice('type', REQUIRED, HARDWARE_TYPES),
+    ratingValue: positive('rating'),
+    ratingUnit: text('rating unit'),
+    notes,
+  },
+  projectHardware: {
+    projectId: id('project', REQUIRED),
+    hardwareId: id('hardware', REQUIRED),
+    quantity: whole('quantity', 1),
+  },
+  serviceEntries: {
+    id: id('id', REQUIRED),
+    projectId: id('project'),
+    segmentId: id('segment'),
+    tubeId: id('tube'),
+    type: choice('type', REQUIRED, SERVICE_TYPES),
+    performedAt: instant('date and time'),
+    gaugeReading: positive('gauge reading'),
+    gaugeUnit: choice('gauge unit', !REQUIRED, GAUGE_UNITS),
+    leakDetected: yesOrNo('leak detected'),
+    leakLocation: text('leak location'),
+    leakResolved: yesOrNo('leak resolved'),
+    notes,
+  },
+  settings: {
+    pressureUnit: choice('pressure unit', REQUIRED, PRESSURE_UNITS),
+    segmentEntryUnit: choice('segment length unit', REQUIRED, LENGTH_UNITS),
+  },
+};
+
+export function fieldProblem(collection, name, value) {
+  try {
+    SCHEMAS[collection][name].validateSync(value, STRICT);
+    return null;
+  } catch (error) {
+    if (error.name !== 'ValidationError') throw error;
+    return error.message;
+  }
+}
+
+/**
+ * A function that says what is wrong with a record, if anything. Most values recur from record
+ * to record and yup is slow, so it is asked about each value of a field only once.
+ */
+export function createRecordChecker(collection) {
+  const names = Object.keys(SCHEMAS[collection]);
+  const accepted = new Map(names.map((name) => [name, new Set()]));
+  return (record) => {
+    if (typeof record !== 'object' || !record || Array.isArray(record)) return 'it is not a record';
+    const unknown = Object.keys(record).find((name) => !accepted.has(name));
+    if (unknown !== undefined) return `it has a field that this app does not know: ${unknown}`;
+    for (const name of names) {
+      if (accepted.get(name).has(record[name])) continue;
+      const problem = fieldProblem(collection, name, record[name]);
+      if (problem) return problem;
+      accepted.get(name).add(record[name]);
+    }
+    return null;
+  };
+}

@@ -1,0 +1,23 @@
+import { NAME_MAX_CHARACTERS } from '../records/limits';
+import { shorten } from '../format/text';
+
+const SUFFIX = ' (repeat)';
+
+export const repeatName = (name) =>
+  shorten(name, NAME_MAX_CHARACTERS - SUFFIX.length).trimEnd() + SUFFIX;
+
+/** Whole records are copied and then reset, so that a field added later carries over. */
+export const repeatOf = ({ project, segments, links }, { id, newId, now }) => ({
+  project: {
+    ...project,
+    id,
+    name: repeatName(project.name),
+    status: 'active',
+    installDate: null,
+    sourceProjectId: project.id,
+    createdAt: now,
+    updatedAt: now,
+  },
+  segments: segments.map((segment) => ({ ...segment, id: newId(), projectId: id })),
+  links: links.map((link) => ({ ...link, projectId: id })),
+});

@@ -1,0 +1,29 @@
+import { refusal } from '../refusal';
+
+/** The statuses that a project can move to from each status. */
+export const STATUS_MOVES = {
+  active: ['installed', 'archived'],
+  installed: ['archived'],
+  archived: ['active'],
+};
+
+export const standingOf = ({ status, installDate }) => ({
+  status,
+  installDate: installDate ?? null,
+});
+
+export const sameStanding = (a, b) =>
+  a.status === b.status && standingOf(a).installDate === standingOf(b).installDate;
+
+export const isDatedAhead = ({ installDate }, today) => installDate != null && installDate > today;
+
+/** The status and date after a move. Installing keeps a date that is there unless `useToday`. */
+export function standingAfter(project, status, { today, useToday = false }) {
+  if (status === project.status) throw refusal(`This project is already ${status}.`);
+  if (!STATUS_MOVES[project.status].includes(status)) {
+    throw refusal(`This project is ${project.status}, so it cannot become ${status}.`);
+  }
+  const { installDate } = standingOf(project);
+  const takesToday = status === 'installed' && (useToday || installDate === null);
+  return { status, installDate: takesToday ? today : installDate };
+}

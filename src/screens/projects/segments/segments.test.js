@@ -1,0 +1,77 @@
+import { fireEvent } from '@testing-library/react-native';
+import { app } from '../../../../testing/phoneDriver';
+import { WITH_SHAFT, aSegment, aTube } from '../../../../testing/records';
+
+test('a segment keeps its length in the other unit, and takes a tube added from the picker', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tapEach('Shaft', 'Inches', 'Tube', 'Add tube');
+  await app.fill({ Manufacturer: 'Lumitube', 'Colour code': 'Gold', 'Diameter mm': '10' });
+  await app.tapEach('Save', 'Save');
+  const { segments, tubes } = await app.stored();
+  expect(segments).toMatchObject([{ lengthFt: 1.23456, tubeId: tubes[1].id }]);
+});
+
+test('Move up and Move down set an order that outlasts a restart', async () => {
+  const labels = ['Shaft', 'Head', 'Tail'];
+  const segments = labels.map((label, position) => aSegment('Arrow', label, { position }));
+  await app.openArrow({}, { segments });
+  await app.tap('Reorder');
+  expect(app.control('Move Shaft up')).toBeDisabled();
+  await app.tapEach('Move Shaft down', 'Move Tail up');
+  await app.restart();
+  await app.tap('Arrow');
+  expect(app.texts(/^(Shaft|Head|Tail)$/)).toEqual(['Head', 'Tail', 'Shaft']);
+});
+
+test('opening a segment and saving it writes nothing', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  const before = await app.stored();
+  await app.tapEach('Shaft', 'Save');
+  await app.seeNo('Edit segment');
+  expect(await app.stored()).toEqual(before);
+});
+
+test('the tube picker searches what its rows show', async () => {
+  const tubes = [...WITH_SHAFT.tubes, aTube('Gold', { manufacturer: 'Lumitube' })];
+  await app.openArrow({}, { ...WITH_SHAFT, tubes });
+  await app.tapEach('Shaft', 'Tube');
+  await app.type('Search tubes', 'neon lumi');
+  expect(app.texts(/ mm$/)).toEqual(['Gold, 12 mm']);
+  await app.type('Search tubes', '');
+  expect(app.texts(/ mm$/)).toEqual(['Gold, 12 mm', 'Ruby, 12 mm']);
+});
+
+test.each(['8mm', '8 mm', 'GOLD 8  MM'])(
+  'the tube picker finds a diameter typed as %j',
+  async (query) => {
+    const tubes = [aTube('Ruby', { pressureTorr: 8 }), aTube('Gold', { diameterMm: 8 })];
+    await app.openArrow({}, { ...WITH_SHAFT, tubes });
+    await app.tapEach('Shaft', 'Tube');
+    await app.type('Search tubes', query);
+    expect(app.texts(/ mm$/)).toEqual(['Gold, 8 mm']);
+  },
+);
+
+test('a change of unit converts a stored length, but not one that was typed again', async () => {
+  await app.openArrow({}, { segments: [aSegment('Arrow', 'Shaft', { lengthFt: 24 })] });
+  await app.tapEach('Shaft', 'Inches');
+  expect(app.field('Length')).toHaveDisplayValue('288');
+  await app.tap('Feet');
+  await app.type('Length', '2');
+  await app.type('Length', '24');
+  await app.tapEach('Inches', 'Save');
+  expect((await app.stored()).segments).toMatchObject([{ lengthFt: 2 }]);
+});
+
+test('leaving a field checks it only if it was edited, and Save checks them all', async () => {
+  await app.openArrow();
+  await app.tap('Add segment');
+  fireEvent(app.field('Label'), 'blur');
+  await app.type('Length', '240');
+  fireEvent(app.field('Length'), 'blur');
+  await app.see('Length must be 0.1–100 ft');
+  await app.seeNo('Label is required');
+  await app.tapEach('Inches', 'Save');
+  await app.see('Label is required');
+  await app.seeNo('Length must be 0.1–100 ft');
+});

@@ -1,0 +1,85 @@
+import { app } from '../../../../testing/phoneDriver';
+import { WITH_SHAFT, aHardwareItem, aTube, recordsOf } from '../../../../testing/records';
+
+test('Save as new leaves a finished build with its tube', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tapEach('Archive', 'Back', 'Open menu', 'Tube Library', 'Ruby', 'Edit');
+  await app.type('Diameter mm', '15');
+  await app.tapEach('Save', 'Save as new');
+  await app.see('No project uses this tube.');
+  expect((await app.stored()).tubes.map(({ diameterMm }) => diameterMm)).toEqual([12, 15]);
+});
+
+test('Correct everywhere changes the tube itself, and mbar are stored as torr', async () => {
+  await app.openArrow({}, WITH_SHAFT);
+  await app.tapEach('Archive', 'Back', 'Open menu', 'Settings', 'mbar');
+  await app.tapEach('Open menu', 'Tube Library', 'Ruby', 'Edit');
+  await app.type('Fill pressure', '20');
+  await app.tapEach('Save', 'Correct everywhere');
+  await app.see('20 mbar');
+  expect((await app.stored()).tubes).toMatchObject([
+    { id: 'Ruby', pressureTorr: expect.closeTo(15.0012, 4) },
+  ]);
+});
+
+test('a linked transformer is flagged until the project has its rating', async () => {
+  await app.openArrow(
+    { transformerKv: 12 },
+    {
+      hardware: [aHardwareItem('Shell', { ratingValue: 9, ratingUnit: 'kV' })],
+      projectHardware: [{ projectId: 'Arrow', hardwareId: 'Shell', quantity: 1 }],
+    },
+  );
+  await app.see(/9 kV.*12 kV|12 kV.*9 kV/);
+  await app.tap('Edit');
+  await app.type('Transformer kV', '9');
+  await app.tap('Save');
+  await app.see('Shell');
+  await app.seeNo(/9 kV.*9 kV|12 kV/);
+});
+
+test('tubes filter by maker, however it was typed, and by gas', async () => {
+  const tubes = [
+    aTube('Ruby'),
+    aTube('Cobalt', { manufacturer: 'NORTHGLASS', gas: 'argon_mercury' }),
+    aTube('Gold', { manufacturer: 'Lumitube' }),
+  ];
+  const shown = () => app.texts(/ mm$/).map((name) => name.split(',')[0]);
+  await app.launch(recordsOf({ tubes }));
+  await app.open('Tube Library');
+  await app.tap('Northglass');
+  expect(shown()).toEqual(['Cobalt', 'Ruby']);
+  await app.tap('Neon');
+  expect(shown()).toEqual(['Ruby']);
+  await app.tap('Northglass');
+  expect(shown()).toEqual(['Gold', 'Ruby']);
+});
+
+test('the note on an unused tube keeps the theme’s type', async () => {
+  await app.launch(recordsOf({ tubes: [aTube('Ruby')] }));
+  await app.open('Tube Library');
+  await app.tap('Ruby');
+  const [note] = await app.see('No project uses this tube.');
+  expect(note).toHaveStyle({ fontFamily: 'Inter-Regular' });
+});
+
+test('a tube added under a filter is shown', async () => {
+  await app.launch(recordsOf({ tubes: [aTube('Ruby')] }));
+  await app.open('Tube Library');
+  await app.tapEach('Northglass', 'Add tube');
+  await app.fill({ Manufacturer: 'Lumitube', 'Colour code': 'Gold', 'Diameter mm': '10' });
+  await app.tap('Save');
+  await app.see('Gold, 10 mm');
+});
+
+test('Unlink names the linked item, even after another was picked', async () => {
+  await app.openArrow(
+    {},
+    {
+      hardware: [aHardwareItem('Coil'), aHardwareItem('Shell')],
+      projectHardware: [{ projectId: 'Arrow', hardwareId: 'Coil', quantity: 1 }],
+    },
+  );
+  await app.tapEach('Coil', 'Hardware', 'Shell', 'Unlink');
+  await app.see('Unlink “Coil”?');
+});
