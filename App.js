@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { FeedbackProvider } from './src/components/Feedback';
 import { PhoneTheme } from './src/components/PhoneTheme';
+import { TapGuard } from './src/components/taps/TapGuard';
 import { openWorkshop } from './src/redux/commands/workshop';
 import { openDeviceStorage } from './src/redux/storage/deviceStorage';
 import { createRepository } from './src/redux/storage/repository';
@@ -24,9 +25,11 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           <PhoneTheme>
-            <FeedbackProvider>
-              <Root />
-            </FeedbackProvider>
+            <TapGuard>
+              <FeedbackProvider>
+                <Root />
+              </FeedbackProvider>
+            </TapGuard>
           </PhoneTheme>
         </Provider>
       </SafeAreaProvider>

@@ -43,7 +43,12 @@ const onlyImports = (target, from, except, message) => ({ target, from, except, 
 const AREAS = ['projects', 'tubes', 'hardware', 'service', 'settings', 'shared'];
 const ZONES = [
   ...AREAS.map((area) =>
-    onlyImports(`src/screens/${area}`, 'src/screens', [area, 'shared'], 'Move it to shared.'),
+    onlyImports(
+      `src/screens/${area}`,
+      'src/screens',
+      [...new Set([area, 'shared'])],
+      'Move it to shared.',
+    ),
   ),
   onlyImports('src/redux/rules', 'src', ['redux/rules'], 'Rules are pure functions.'),
 ];
@@ -73,14 +78,16 @@ export default [
       'import/no-duplicates': 'error',
       'import/no-extraneous-dependencies': 'error',
       'react/prop-types': 'off',
-      'react-hooks/rules-of-hooks': 'error',
+      ...hooks.configs.recommended.rules,
       'react-hooks/exhaustive-deps': 'error',
     },
   },
   {
     files: APP,
     ignores: TESTS,
-    languageOptions: { globals: { setTimeout: 'readonly', clearTimeout: 'readonly' } },
+    languageOptions: {
+      globals: { console: 'readonly', setTimeout: 'readonly', clearTimeout: 'readonly' },
+    },
     rules: {
       'no-restricted-globals': ['error', ...banned('name', NETWORK, OFFLINE)],
       'no-restricted-properties': [

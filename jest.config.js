@@ -4,6 +4,7 @@ const SHIPPED_AS_SOURCE = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@shopify/flash-list',
   'immer',
   'react-error-boundary',
   'react-redux',
@@ -15,14 +16,13 @@ const asPlatform = (platform) => ({
   ...preset,
   displayName: platform,
   haste: { ...preset.haste, defaultPlatform: platform },
-  moduleNameMapper: {
-    ...preset.moduleNameMapper,
-    // The source, as Metro takes it; the compiled copy uses a JSX transform that React warns about.
-    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
-  },
   resolver: '<rootDir>/testing/jest/resolver.js',
   testEnvironment: '<rootDir>/testing/jest/environment.js',
-  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/testing/jest/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],

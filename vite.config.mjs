@@ -9,7 +9,7 @@ const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.ts
 
 // These ship JSX in .js files, or worklets that Babel has yet to mark.
 const RAW_PACKAGES =
-  /node_modules\/react-native-(picker-select|reanimated|worklets|gesture-handler|draggable-flatlist|drawer-layout)\//;
+  /node_modules\/react-native-(picker-select|reanimated|worklets|gesture-handler|sortables|drawer-layout)\//;
 
 const needsBabel = (path) =>
   path.endsWith('.js') &&
@@ -28,7 +28,7 @@ const jsxAndWorklets = {
       babelrc: false,
       sourceMaps: true,
       presets: [['@babel/preset-react', { runtime: 'automatic' }]],
-      plugins: ['react-native-worklets/plugin'],
+      plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
     });
     return { code, map };
   },

@@ -5,7 +5,10 @@ import { HOST } from './address.mjs';
 
 /** Serves the browser build on loopback. Resolves with the server and its URL. */
 export function serveBuild(port) {
-  const files = sirv(fileURLToPath(new URL('../dist', import.meta.url)), { etag: true });
+  const files = sirv(fileURLToPath(new URL('../dist', import.meta.url)), {
+    etag: true,
+    single: true,
+  });
   const server = createServer(files);
   return new Promise((resolve, reject) => {
     server.on('error', reject);

@@ -4,6 +4,7 @@ import { recordsIn } from '../testing/memoryStorage';
 import { CONTROL_ROLES, startingWith } from '../testing/names';
 
 const DATABASE = 'neon-sign-workshop';
+const DOUBLE_TAP_MS = 310;
 
 // As text, because it runs in the page and must not pass through Babel.
 const withStore = (mode, body) => `new Promise((resolve, reject) => {
@@ -38,6 +39,8 @@ export function createBrowserApp(getBrowser, url) {
   };
   const exposed = (locator) => visible(locator).and(app.page.locator(':not([aria-hidden=true] *)'));
   const textOnScreen = (text) => exposed(app.page.getByText(text, { exact: true }));
+
+  let tappedAt = 0;
 
   const app = {
     problems: [],
@@ -83,7 +86,7 @@ export function createBrowserApp(getBrowser, url) {
     },
 
     async restart() {
-      await app.page.reload();
+      await app.page.goto(url);
       await app.ready();
     },
 
@@ -113,10 +116,18 @@ export function createBrowserApp(getBrowser, url) {
     },
 
     async tap(name) {
-      await (await app.control(name)).click();
+      const control = await app.control(name);
+      // A meant tap does not follow another at once, as half of a double tap does.
+      await app.page.waitForTimeout(Math.max(0, tappedAt + DOUBLE_TAP_MS - Date.now()));
+      await control.click();
+      tappedAt = Date.now();
       // Lets a write finish, so that the next step looks at the screen that follows.
       await app.page.evaluate(withStore('readonly', 'undefined'));
       await app.page.waitForTimeout(60);
+    },
+
+    async tapEach(...names) {
+      for (const name of names) await app.tap(name);
     },
 
     async open(entry) {

@@ -44,12 +44,13 @@ export function createMemoryStorage(documents = {}) {
     values,
     calls: [],
     failWhen: null,
+    delayMs: 0,
     documents: () => Object.fromEntries(values),
   };
   for (const [method, run] of Object.entries(methods)) {
     storage[method] = (argument) =>
       // A later tick, so that calls which are not queued really overlap.
-      Promise.resolve().then(() => {
+      new Promise((go) => (storage.delayMs ? setTimeout(go, storage.delayMs) : go())).then(() => {
         storage.calls.push(method);
         if (storage.failWhen?.(method, argument)) throw new Error('database or disk is full');
         return run(argument);

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App from '../App';
-import { SETTLE_MS } from '../src/components/useSettled';
 import { phone, resetPhone } from './fakePhone';
 import { documentsOf } from './generator';
 import { recordsIn } from './memoryStorage';
@@ -11,12 +10,26 @@ import { aProject, recordsOf } from './records';
 const role = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
 const PATIENCE = { timeout: 3000, interval: 250 };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-06T18:00:00Z') }));
+// The clock of touches runs on, though each test starts on the same day.
+let uptime = 0;
+beforeEach(() => {
+  uptime += 1e11;
+  jest.useFakeTimers({ now: new Date('2027-01-06T18:00:00Z') });
+});
 
 const inFront = () => {
-  const modal = screen.queryByTestId('modal');
+  const modal = screen.queryByTestId('dialog');
   return modal ? within(modal) : screen;
 };
+
+const hostsAbove = ({ parent }) =>
+  parent
+    ? [...hostsAbove(parent), ...(typeof parent.type === 'string' ? [{ props: parent.props }] : [])]
+    : [];
+
+/** A list recycles its rows, so their order is in their styles. NaN outside a list. */
+const topOf = (node) =>
+  hostsAbove(node).find(({ props }) => 'index' in props)?.props.style.top ?? NaN;
 
 /** The whole app, with real navigation and storage, driven by the names that a user sees. */
 export const app = {
@@ -36,8 +49,8 @@ export const app = {
     await app.launchOn(phone.storage.documents());
   },
 
-  /** Lets writes, animations and the double-tap guard finish. */
-  async wait(ms = SETTLE_MS) {
+  /** Lets writes and animations finish. */
+  async wait(ms = 500) {
     await act(() => jest.advanceTimersByTimeAsync(0));
     await act(() => jest.advanceTimersByTimeAsync(ms));
   },
@@ -49,8 +62,19 @@ export const app = {
 
   async tap(name) {
     await waitFor(() => expect(app.control(name)).toBeEnabled(), PATIENCE);
-    fireEvent.press(app.control(name));
+    app.touch(name);
     await app.wait();
+  },
+
+  /** One tap, now, at that point. As in React Native, views above may capture it first. */
+  touch(name, [pageX, pageY] = [100, 100]) {
+    const control = app.control(name);
+    const event = { nativeEvent: { timestamp: uptime + Date.now(), pageX, pageY } };
+    const above = hostsAbove(control);
+    if (!above.some(({ props }) => props.onStartShouldSetResponderCapture?.(event))) {
+      fireEvent.press(control);
+    }
+    above.forEach(({ props }) => props.onTouchEndCapture?.(event));
   },
 
   async tapEach(...names) {
@@ -117,7 +141,11 @@ export const app = {
   seeNo: (text) => waitFor(() => expect(inFront().queryAllByText(text)).toHaveLength(0), PATIENCE),
 
   /** The texts on the screen that match, top to bottom. */
-  texts: (pattern) => screen.queryAllByText(pattern).map((node) => node.children.join('')),
+  texts: (pattern) =>
+    screen
+      .queryAllByText(pattern)
+      .sort((a, b) => topOf(a) - topOf(b) || 0)
+      .map((node) => node.children.join('')),
 
   stored: () => recordsIn(phone.storage.documents()),
 };

@@ -1,4 +1,8 @@
-import { DEFAULT_SETTINGS, mapCollections } from '../src/redux/rules/records/collections';
+import {
+  COLLECTIONS,
+  DEFAULT_SETTINGS,
+  mapCollections,
+} from '../src/redux/rules/records/collections';
 
 // Small valid records for a test to adjust. Each takes its id from what it is called.
 
@@ -51,6 +55,13 @@ export const recordsOf = (collections) => ({
   settings: [DEFAULT_SETTINGS],
   ...collections,
 });
+
+/** Which page a record lands on, and so its place in a list, is storage's own affair. */
+export const inKeyOrder = (records) =>
+  mapCollections((name) => {
+    const { keyOf } = COLLECTIONS[name];
+    return [...records[name]].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  });
 
 export const backupOf = ({ settings, ...lists }) => ({
   schemaVersion: 1,

@@ -52,7 +52,7 @@ const Square = styled(Touchable)`
 export function IconButton({ label, icon, tone, ...props }) {
   return (
     <Square aria-label={label} {...props}>
-      <Icon name={icon} tone={props.disabled ? 'border' : tone} />
+      <Icon name={icon} tone={tone} />
     </Square>
   );
 }

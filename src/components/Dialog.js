@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
-import { Modal, Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { Padded, Stack } from './layout';
 import { color, radius } from './theme';
-import { useSettled } from './useSettled';
 
 export const Scrim = styled(Padded)`
   flex: 1;
@@ -24,28 +23,11 @@ export const Sheet = styled.View`
   background-color: ${color('surface')};
 `;
 
-// Only iOS takes time to close a modal, and only there does Modal say when it has.
-const REPORTS_DISMISSAL = Platform.OS === 'ios';
-
-/** `actions` are { label, value, kind }. `onClosed` follows once the dialog has left the screen. */
-export function Dialog({ title, message, actions, cancelLabel, isOpen, onChoose, onClosed }) {
-  const isSettled = useSettled();
+/** `actions` are { label, value, kind }. */
+export function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', onChoose }) {
   const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!isOpen && !REPORTS_DISMISSAL) onClosed();
-  }, [isOpen, onClosed]);
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={isOpen}
-      animationType={REPORTS_DISMISSAL ? 'fade' : 'none'}
-      onRequestClose={() => onChoose(undefined)}
-      onDismiss={REPORTS_DISMISSAL ? onClosed : undefined}
-    >
+    <Overlay testID="dialog" aria-label={title} onRequestClose={() => onChoose(undefined)}>
       <Scrim>
         <Sheet style={{ marginTop: top, marginBottom: bottom }}>
           <ScrollView keyboardShouldPersistTaps="handled">
@@ -62,7 +44,6 @@ export function Dialog({ title, message, actions, cancelLabel, isOpen, onChoose,
                     key={i}
                     label={action.label}
                     kind={action.kind}
-                    disabled={!isSettled}
                     onPress={() => onChoose(action.value)}
                   />
                 ))}
@@ -71,6 +52,6 @@ export function Dialog({ title, message, actions, cancelLabel, isOpen, onChoose,
           </ScrollView>
         </Sheet>
       </Scrim>
-    </Modal>
+    </Overlay>
   );
 }

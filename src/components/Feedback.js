@@ -1,4 +1,5 @@
-import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Dialog } from './Dialog';
 import { Progress } from './Progress';
 import { Toast } from './Toast';
@@ -7,55 +8,46 @@ import { Fill } from './layout';
 const FeedbackContext = createContext(null);
 
 /**
- * - `ask(question)` resolves with the chosen action's value once its dialog has closed.
+ * - `ask(question)` resolves with the chosen action's value.
  * - `confirm(question)` asks with one destructive action, named by `label`.
- * - `toast(message)`
+ * - `toast(message)`, and `showFailure(message)`, which `clearFailure()` takes away.
  * - `showProgress({ label, share })`, or null to take it away.
  */
 export const useFeedback = () => useContext(FeedbackContext);
 
 export function FeedbackProvider({ children }) {
-  const [dialog, setDialog] = useState(null);
+  const [questions, setQuestions] = useState([]);
   const [toast, setToast] = useState(null);
   const [progress, setProgress] = useState(null);
-  const pending = useRef(null);
 
-  const feedback = useMemo(() => {
-    function ask(question) {
-      if (pending.current) return Promise.resolve(undefined);
-      setDialog({ actions: [], cancelLabel: 'Cancel', ...question, isOpen: true });
-      return new Promise((resolve) => (pending.current = { resolve }));
-    }
+  const [feedback] = useState(() => {
+    const ask = (question) =>
+      new Promise((resolve) => {
+        Keyboard.dismiss();
+        setQuestions((waiting) => [...waiting, { ...question, resolve }]);
+      });
     return {
       ask,
       confirm: ({ label, ...question }) =>
         ask({ ...question, actions: [{ label, value: true, kind: 'danger' }] }),
       toast: (message) => setToast({ message }),
+      showFailure: (message) => setToast({ message, isFailure: true }),
+      clearFailure: () => setToast((shown) => (shown?.isFailure ? null : shown)),
       showProgress: setProgress,
     };
-  }, []);
+  });
 
   function choose(value) {
-    if (!pending.current || 'value' in pending.current) return;
-    pending.current.value = value;
-    setDialog({ ...dialog, isOpen: false });
+    setQuestions(questions.slice(1));
+    questions[0].resolve(value);
   }
-
-  const finish = useCallback(() => {
-    const answered = pending.current;
-    pending.current = null;
-    setDialog(null);
-    answered?.resolve(answered.value);
-  }, []);
-
-  const expire = useCallback(() => setToast(null), []);
 
   return (
     <FeedbackContext value={feedback}>
       <Fill>{children}</Fill>
       {progress && <Progress {...progress} />}
-      {toast && <Toast toast={toast} onExpire={expire} />}
-      {dialog && <Dialog {...dialog} onChoose={choose} onClosed={finish} />}
+      {toast && <Toast toast={toast} onExpire={() => setToast(null)} />}
+      {questions.length > 0 && <Dialog {...questions[0]} onChoose={choose} />}
     </FeedbackContext>
   );
 }

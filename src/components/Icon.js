@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
@@ -24,7 +23,7 @@ const PATHS = {
   sliders: 'M4 8h16M4 16h16M9 5v6M15 13v6',
 };
 
-export const Icon = memo(function Icon({ name, tone = 'text', size = 24 }) {
+export function Icon({ name, tone = 'text', size = 24 }) {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
@@ -38,4 +37,4 @@ export const Icon = memo(function Icon({ name, tone = 'text', size = 24 }) {
       />
     </Svg>
   );
-});
+}

@@ -1,5 +1,6 @@
-import { useDeferredValue, useLayoutEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { SCROLLS_WITH_KEYBOARD } from './Screen';
@@ -8,33 +9,23 @@ import { Touchable } from './Touchable';
 import { space } from './theme';
 
 // The end of a list scrolls clear of the floating add button.
-const { content } = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 92 } });
+const { content } = StyleSheet.create({ content: { paddingBottom: 92 } });
 
-/** How many rows to draw at first in a list whose header takes most of the screen. */
-export const ROWS_UNDER_HEADER = 4;
-
-const FIRST_ROWS = 7;
-
-// Rows hold no state, so the first ones go on to show whichever records a search puts there.
-// The others follow their records, and are not redrawn when one is added above them.
-const keyOf = (item, index) => (index < FIRST_ROWS ? `place ${index}` : `record ${item.id}`);
+const keyOf = (item) => item.id;
+const FROM_THE_TOP = { disabled: true };
 
 /** When `restartOn` changes, as a search or filter does, the list goes back to its first rows. */
-export function List({ data, restartOn, ...props }) {
+export function List({ restartOn, ...props }) {
   const list = useRef(null);
-  const isRestarting = useDeferredValue(restartOn) !== restartOn;
   useLayoutEffect(() => {
-    if (isRestarting) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [isRestarting]);
+    list.current.scrollToTop({ animated: false });
+  }, [restartOn]);
 
   return (
-    <FlatList
+    <FlashList
       ref={list}
-      data={isRestarting ? data.slice(0, FIRST_ROWS) : data}
       keyExtractor={keyOf}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={6}
-      windowSize={3}
+      maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={content}
       {...SCROLLS_WITH_KEYBOARD}
       {...props}

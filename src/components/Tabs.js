@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import styled from 'styled-components/native';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +22,7 @@ const Target = styled(Touchable)`
   border-color: ${({ theme, $on }) => ($on ? theme.colors.accent : 'transparent')};
 `;
 
-const Tab = memo(function Tab({ value, label, count, isOn, onChange }) {
+function Tab({ value, label, count, isOn, onChange }) {
   return (
     <Target
       role="tab"
@@ -40,10 +39,10 @@ const Tab = memo(function Tab({ value, label, count, isOn, onChange }) {
       </Text>
     </Target>
   );
-});
+}
 
 /** `tabs` are { value, label, count }. */
-export const Tabs = memo(function Tabs({ tabs, value, onChange }) {
+export function Tabs({ tabs, value, onChange }) {
   return (
     <Bar role="tablist">
       {tabs.map((tab) => (
@@ -51,4 +50,4 @@ export const Tabs = memo(function Tabs({ tabs, value, onChange }) {
       ))}
     </Bar>
   );
-});
+}

@@ -1,13 +1,21 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { changedUnderFinger } from './taps/strayTouches';
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.55 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.55 }, disabled: { opacity: 0.4 } });
 
-/** A button that shows that it is pressed. */
-export function Touchable({ style, ...props }) {
+/**
+ * A control that shows that it is pressed. A button changes what lies under the finger, unless
+ * it `staysPut`; tabs, radios and checkboxes always stay.
+ */
+export function Touchable({ role = 'button', staysPut, onPress, style, ...props }) {
   return (
     <Pressable
-      role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onPress={() => {
+        if (role === 'button' && !staysPut) changedUnderFinger();
+        onPress();
+      }}
       {...props}
     />
   );

@@ -1,23 +1,21 @@
-import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useFeedback } from '../components/Feedback';
-import { isRefusal } from '../redux/rules/refusal';
-
-const WRITE_FAILED = 'Could not save, so nothing was changed. The phone’s storage may be full.';
+import { failureMessage, isRefusal } from '../redux/rules/refusal';
 
 /** Runs a command. Resolves with { result }, or with null after a toast has said why it failed. */
 export function useCommand() {
   const dispatch = useDispatch();
-  const { toast } = useFeedback();
-  return useCallback(
-    async (command) => {
-      try {
-        return { result: await dispatch(command) };
-      } catch (error) {
-        toast(isRefusal(error) ? error.message : WRITE_FAILED);
+  const { showFailure, clearFailure } = useFeedback();
+  return (command) =>
+    dispatch(command).then(
+      (result) => {
+        clearFailure();
+        return { result };
+      },
+      (error) => {
+        if (!isRefusal(error)) console.error(`Could not ${command.action}`, error);
+        showFailure(failureMessage(command.action, error));
         return null;
-      }
-    },
-    [dispatch, toast],
-  );
+      },
+    );
 }

@@ -5,29 +5,40 @@ import { useUnloadWarning } from './useUnloadWarning';
 
 /**
  * Asks before a screen with unsaved changes is left by any route.
- * Returns `leave(navigate)`, which goes without asking; by default, back.
+ * - `leave(navigate)` goes without asking; by default, back.
+ * - `whileSaving(promise)` holds the question back, since a write under way cannot be discarded.
  */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const mayLeave = useRef(false);
+  const saving = useRef(null);
   useUnloadWarning(hasChanges);
 
+  function leave(navigate) {
+    if (!navigation.isFocused()) return;
+    mayLeave.current = true;
+    (navigate ?? navigation.goBack)();
+  }
+
   usePreventRemove(hasChanges, async ({ data }) => {
-    const goes =
-      mayLeave.current ||
+    const go = () => navigation.dispatch(data.action);
+    if (mayLeave.current) return go();
+    const isSettled =
+      (await saving.current) ||
       (await confirm({
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',
         label: 'Discard',
         cancelLabel: 'Keep editing',
       }));
-    if (goes) navigation.dispatch(data.action);
+    return isSettled && leave(go);
   });
 
-  return (navigate = navigation.goBack) => {
-    if (!navigation.isFocused()) return;
-    mayLeave.current = true;
-    navigate();
-  };
+  function whileSaving(isSaved) {
+    saving.current = isSaved.finally(() => (saving.current = null));
+    return saving.current;
+  }
+
+  return { leave, whileSaving };
 }

@@ -38,8 +38,8 @@ export function useRecordForm({ collection, record }, codecs) {
       return { values: failed.length ? {} : fields, errors: Object.fromEntries(failed) };
     },
   });
-  const leave = useDiscardGuard(form.formState.isDirty);
-  return { ...form, read, leave };
+  const guard = useDiscardGuard(form.formState.isDirty);
+  return { ...form, ...guard, read };
 }
 
 /** The fields that the form's inputs give right now, without those that are wrong. */

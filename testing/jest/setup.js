@@ -6,14 +6,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native/Libraries/Modal/Modal', () => ({
-  __esModule: true,
-  default: require('./FakeModal').FakeModal,
-}));
 
 installPhone();
 
-// The drawer and the draggable list touch this as they load, and React Native warns the first time.
+// The drawer touches this as it loads, and React Native warns the first time.
 jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 void require('react-native').InteractionManager;
 
@@ -25,6 +21,9 @@ beforeEach(() => {
     jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(format(...parts)));
   }
 });
+
+/** What has been logged so far, which then no longer fails the test. */
+globalThis.takeLogged = () => complaints.splice(0);
 
 afterEach(() => {
   globalThis.setTimeZone();

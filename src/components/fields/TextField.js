@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { MAX_TEXT_SCALE, Text, textStyle } from '../Text';
+import { typed } from '../taps/strayTouches';
 import { space, touch } from '../theme';
 import { Box, Field } from './Field';
 
@@ -50,7 +51,10 @@ function InputBox({ label, hasError, before, after, onChange, onBlur, ...props }
         placeholderTextColor={theme.colors.muted}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         style={{ fontFamily, fontSize, color }}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          typed();
+          onChange(text);
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -82,7 +86,7 @@ export function TextField({ label, error, warning, hint, unit, keyboard = 'text'
   );
 }
 
-export const SearchBox = memo(function SearchBox({ label, placeholder = label, value, onChange }) {
+export function SearchBox({ label, placeholder = label, value, onChange }) {
   return (
     <InputBox
       {...{ label, placeholder, value, onChange }}
@@ -101,4 +105,4 @@ export const SearchBox = memo(function SearchBox({ label, placeholder = label, v
       }
     />
   );
-});
+}

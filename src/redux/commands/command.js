@@ -1,20 +1,25 @@
-import { COLLECTIONS, referenceProblem, sameValue } from '../rules/records/collections';
+import { COLLECTIONS, sameValue } from '../rules/records/collections';
 import { localDay } from '../rules/format/dates';
+import { referenceProblem } from '../rules/records/references';
+import { capitalise } from '../rules/format/text';
 import { refusal } from '../rules/refusal';
 import { createRecordChecker } from '../rules/records/schemas';
 import { workshopStored } from '../workshopSlice';
 
-/** A thunk that updates Redux only after `change` has reached storage. */
-export const storageFirst = (change) => async (dispatch, getState, services) => {
-  const result = await change(services);
-  const workshop = services.repository.snapshot();
-  if (workshop && workshop !== getState().workshop) dispatch(workshopStored(workshop));
-  return result;
-};
+/** A thunk that updates Redux only after `change` has reached storage. `action` names it in errors. */
+export function storageFirst(action, change) {
+  async function thunk(dispatch, getState, services) {
+    const result = await change(services);
+    const workshop = services.repository.snapshot();
+    if (workshop && workshop !== getState().workshop) dispatch(workshopStored(workshop));
+    return result;
+  }
+  return Object.assign(thunk, { action });
+}
 
 /** Makes a command from `run(records, input, { now, today, newId })`, which runs at its turn. */
-export const command = (run) => (input) =>
-  storageFirst(({ repository, newId, clock }) =>
+export const command = (action, run) => (input) =>
+  storageFirst(action, ({ repository, newId, clock }) =>
     repository.transact((records) => {
       const time = clock();
       return run(records, input, { now: time.toISOString(), today: localDay(time), newId });
@@ -31,7 +36,7 @@ export function existing(records, collection, key) {
 export function saveChecked(records, collection, record) {
   const problem =
     createRecordChecker(collection)(record) ?? referenceProblem(collection, record, records.get);
-  if (problem) throw refusal(`Not saved: ${problem}.`);
+  if (problem) throw refusal(`${capitalise(problem)}.`);
   records.save(collection, record);
 }
 
@@ -51,9 +56,3 @@ export function saveForm(records, collection, { id, isNew, fields }, { ifNew, if
 /** A change to a project's segments or hardware is a change to the project. */
 export const markUpdated = (records, { projectId }, now) =>
   records.save('projects', { ...existing(records, 'projects', projectId), updatedAt: now });
-
-/** Empties `cleared` fields in each of the records, once each. */
-export function unlink(records, collection, linked, cleared) {
-  const emptied = Object.fromEntries(cleared.map((field) => [field, null]));
-  new Set(linked).forEach((record) => records.save(collection, { ...record, ...emptied }));
-}

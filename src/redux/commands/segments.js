@@ -1,14 +1,21 @@
 import { inLayoutOrder, moved, nextPosition } from '../rules/trade/segments';
-import { command, existing, markUpdated, saveForm, unlink } from './command';
+import { command, existing, markUpdated, saveForm } from './command';
+import { deleteRecord } from './deleting';
 
-export const saveSegment = command((records, { projectId, ...form }, { now }) => {
-  const saved = saveForm(records, 'segments', form, {
-    ifNew: { projectId, position: nextPosition(records.where('segments', 'projectId', projectId)) },
-  });
-  if (saved) markUpdated(records, saved, now);
-});
+export const saveSegment = command(
+  'save the segment',
+  (records, { projectId, ...form }, { now }) => {
+    const saved = saveForm(records, 'segments', form, {
+      ifNew: {
+        projectId,
+        position: nextPosition(records.where('segments', 'projectId', projectId)),
+      },
+    });
+    if (saved) markUpdated(records, saved, now);
+  },
+);
 
-export const moveSegment = command((records, { id, toIndex }, { now }) => {
+export const moveSegment = command('move the segment', (records, { id, toIndex }, { now }) => {
   const segment = existing(records, 'segments', id);
   const layout = inLayoutOrder(records.where('segments', 'projectId', segment.projectId));
   moved(layout, layout.indexOf(segment), toIndex).forEach((other, position) => {
@@ -17,11 +24,6 @@ export const moveSegment = command((records, { id, toIndex }, { now }) => {
   markUpdated(records, segment, now);
 });
 
-export const deleteSegment = command((records, { id }, { now }) => {
-  const segment = existing(records, 'segments', id);
-  records.delete('segments', segment);
-  markUpdated(records, segment, now);
-  unlink(records, 'serviceEntries', records.where('serviceEntries', 'segmentId', id), [
-    'segmentId',
-  ]);
-});
+export const deleteSegment = command('delete the segment', (records, { id }, { now }) =>
+  markUpdated(records, deleteRecord(records, 'segments', id), now),
+);

@@ -1,9 +1,10 @@
-import { command, existing, saveForm } from './command';
+import { command, saveForm } from './command';
+import { deleteRecord } from './deleting';
 
-export const saveServiceEntry = command((records, form) =>
+export const saveServiceEntry = command('save the entry', (records, form) =>
   saveForm(records, 'serviceEntries', form),
 );
 
-export const deleteServiceEntry = command((records, { id }) =>
-  records.delete('serviceEntries', existing(records, 'serviceEntries', id)),
+export const deleteServiceEntry = command('delete the entry', (records, { id }) =>
+  deleteRecord(records, 'serviceEntries', id),
 );

@@ -1,4 +1,5 @@
-import { manufacturersOf, projectIdsUsing } from '../rules/trade/library';
+import { projectIdsUsing } from '../rules/records/references';
+import { manufacturersOf } from '../rules/trade/library';
 import { hardwareOrder, newestProjectFirst, tubeOrder } from '../rules/trade/order';
 import { where } from '../storage/lookup';
 import { createSortedView } from './sortedView';

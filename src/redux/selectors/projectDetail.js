@@ -1,7 +1,5 @@
 import { differencesBetween, reasonToRecheckMaximum } from '../rules/trade/differences';
-import { glassOf } from '../rules/trade/library';
 import { hardwareOrder, newestEntryFirst, newestProjectFirst } from '../rules/trade/order';
-import { earlierBuilds } from '../rules/trade/ratings';
 import { inLayoutOrder } from '../rules/trade/segments';
 import { get, where } from '../storage/lookup';
 import { createSelector, selectWorkshop } from './workshop';
@@ -43,16 +41,11 @@ function detailOf(workshop, id) {
   const project = get(workshop, 'projects', id);
   if (!project) return null;
   const build = buildOf(workshop, project);
-  const onSameKv = where(workshop, 'projects', 'transformerKv', project.transformerKv);
   return {
     ...build,
     entries: where(workshop, 'serviceEntries', 'projectId', id).sort(newestEntryFirst),
     origin: originOf(workshop, build),
     repeats: where(workshop, 'projects', 'sourceProjectId', id).sort(newestProjectFirst),
-    earlier: earlierBuilds(project, onSameKv).map((other) => ({
-      project: other,
-      glass: glassOf(buildOf(workshop, other).segments),
-    })),
   };
 }
 

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, mapCollections } from '../rules/records/collections';
 import { RECORDS_MAX_BYTES } from '../rules/records/limits';
-import { refusal } from '../rules/refusal';
+import { refusal, throwStorageFailure } from '../rules/refusal';
 import { totalsOf } from '../rules/trade/segments';
 import { utf8Length } from '../rules/format/text';
 import {
@@ -78,7 +78,7 @@ export function createRepository(
         'This is too much to write in one step. Export a backup, delete all data, then import.',
       );
     }
-    await storage.setMany(entries);
+    await storage.setMany(entries).catch(throwStorageFailure);
     saved = { workshop, sizes, recordBytes };
   }
 
@@ -123,7 +123,8 @@ export function createRepository(
 
     replaceAll: queued(async (records) => {
       // setMany cannot delete, so every key that the new pages do not cover is emptied.
-      const emptied = Object.fromEntries((await storage.getAllKeys()).map((key) => [key, '[]']));
+      const keys = await storage.getAllKeys().catch(throwStorageFailure);
+      const emptied = Object.fromEntries(keys.map((key) => [key, '[]']));
       let recordBytes = 0;
       const packed = mapCollections((name) => {
         const all = name === 'projects' ? withTotals(records) : records[name];
@@ -135,7 +136,7 @@ export function createRepository(
     }),
 
     clear: queued(async () => {
-      await storage.clear();
+      await storage.clear().catch(throwStorageFailure);
       saved = nothingStored();
     }),
 

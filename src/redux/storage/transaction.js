@@ -2,10 +2,7 @@ import { COLLECTIONS, mapCollections } from '../rules/records/collections';
 import { totalsOf } from '../rules/trade/segments';
 import { get, list, where } from './lookup';
 
-/**
- * What a command works with. Reads see the data as last saved; saves and deletes are
- * collected, to be written as one.
- */
+/** What a command works with. It reads its own changes, which are then written as one. */
 export function beginTransaction(workshop) {
   // Per collection: key → the record to save, or null to delete.
   const changes = mapCollections(() => new Map());
@@ -17,31 +14,35 @@ export function beginTransaction(workshop) {
     if (collection === 'projects') projectsToTotal.add(record.id);
   }
 
-  function updateTotals(projectId) {
-    const isStaged = changes.projects.has(projectId);
-    const project = isStaged
-      ? changes.projects.get(projectId)
-      : get(workshop, 'projects', projectId);
-    if (!project) return;
-    const totals = totalsOf([
-      ...where(workshop, 'segments', 'projectId', projectId).filter(
-        (segment) => !changes.segments.has(segment.id),
+  const withChanges = (collection, stored, matches) => [
+    ...stored.filter((record) => !changes[collection].has(COLLECTIONS[collection].keyOf(record))),
+    ...[...changes[collection].values()].filter((record) => record && matches(record)),
+  ];
+
+  const records = {
+    list: (collection) => withChanges(collection, list(workshop, collection), () => true),
+    get: (collection, key) =>
+      changes[collection].has(key) ? changes[collection].get(key) : get(workshop, collection, key),
+    where: (collection, field, value) =>
+      withChanges(
+        collection,
+        where(workshop, collection, field, value),
+        (record) => record[field] === value,
       ),
-      ...[...changes.segments.values()].filter((segment) => segment?.projectId === projectId),
-    ]);
-    if (Object.keys(totals).some((field) => totals[field] !== project[field])) {
-      changes.projects.set(projectId, { ...project, ...totals });
+    save: (collection, record) => stage(collection, record, record),
+    delete: (collection, record) => stage(collection, record, null),
+  };
+
+  function updateTotals(projectId) {
+    const project = records.get('projects', projectId);
+    const totals = totalsOf(records.where('segments', 'projectId', projectId));
+    if (project && Object.keys(totals).some((field) => totals[field] !== project[field])) {
+      records.save('projects', { ...project, ...totals });
     }
   }
 
   return {
-    records: {
-      list: (collection) => list(workshop, collection),
-      get: (collection, key) => get(workshop, collection, key),
-      where: (collection, field, value) => where(workshop, collection, field, value),
-      save: (collection, record) => stage(collection, record, record),
-      delete: (collection, record) => stage(collection, record, null),
-    },
+    records,
     finish() {
       projectsToTotal.forEach(updateTotals);
       return changes;

@@ -1,20 +1,10 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
+import { List, ListRow } from '../../components/List';
 import { hardwareDetails } from '../../redux/rules/trade/library';
 import { selectHardware } from '../../redux/selectors/library';
-import { LibraryRow } from '../shared/library/LibraryRow';
 import { DrawerScreen } from '../shared/frames';
-
-const renderItem = ({ item }) => (
-  <LibraryRow
-    id={item.id}
-    title={item.name}
-    detail={hardwareDetails(item)}
-    screen="HardwareDetail"
-  />
-);
 
 export function HardwareListScreen({ navigation }) {
   const items = useSelector(selectHardware);
@@ -23,7 +13,13 @@ export function HardwareListScreen({ navigation }) {
     <DrawerScreen title="Hardware" addLabel="Add hardware" onAdd={add}>
       <List
         data={items}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            details={[hardwareDetails(item)]}
+            onPress={() => navigation.navigate('HardwareDetail', { id: item.id })}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="bolt"

@@ -1,7 +1,8 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { changedUnderFinger } from '../../components/taps/strayTouches';
 import { PickerScreen } from '../shared/forms/PickerScreen';
 import { HardwareDetailScreen } from '../hardware/HardwareDetailScreen';
 import { HardwareFormScreen } from '../hardware/HardwareFormScreen';
@@ -10,6 +11,7 @@ import { HardwareListScreen } from '../hardware/HardwareListScreen';
 import { ProjectDetailScreen } from '../projects/detail/ProjectDetailScreen';
 import { ProjectFormScreen } from '../projects/form/ProjectFormScreen';
 import { ProjectListScreen } from '../projects/ProjectListScreen';
+import { ReorderScreen } from '../projects/segments/ReorderScreen';
 import { SegmentFormScreen } from '../projects/segments/SegmentFormScreen';
 import { ServiceFormScreen } from '../service/ServiceFormScreen';
 import { ServiceLogScreen } from '../service/ServiceLogScreen';
@@ -18,16 +20,27 @@ import { TubeDetailScreen } from '../tubes/TubeDetailScreen';
 import { TubeFormScreen } from '../tubes/TubeFormScreen';
 import { TubeListScreen } from '../tubes/TubeListScreen';
 import { Sidebar } from './Sidebar';
+import { linking } from './linking';
+import { STACK_PROPS } from './stackProps';
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 const renderSidebar = (props) => <Sidebar {...props} />;
 
+/** The sidebar's other screens are unmounted, so they keep no stale filter and cost a save nothing. */
+function WhileChosen({ route, children }) {
+  return useNavigationState(({ routes, index }) => routes[index].key === route.key) && children;
+}
+
+const layOutEntry = (props) => <WhileChosen {...props} />;
+
 function Home() {
   const { colors } = useTheme();
   return (
     <Drawer.Navigator
+      backBehavior="history"
+      screenLayout={layOutEntry}
       drawerContent={renderSidebar}
       screenOptions={{
         headerShown: false,
@@ -46,8 +59,23 @@ function Home() {
   );
 }
 
+const STACKED = {
+  Home,
+  ProjectDetail: ProjectDetailScreen,
+  ProjectForm: ProjectFormScreen,
+  SegmentForm: SegmentFormScreen,
+  TubeDetail: TubeDetailScreen,
+  TubeForm: TubeFormScreen,
+  HardwareDetail: HardwareDetailScreen,
+  HardwareForm: HardwareFormScreen,
+  HardwareLink: HardwareLinkScreen,
+  ServiceForm: ServiceFormScreen,
+  Picker: PickerScreen,
+  Reorder: ReorderScreen,
+};
+
 // Forms sit in a stack above the drawer, since the discard guard cannot see a drawer switch.
-export function Navigator() {
+export function Navigator({ initialState }) {
   const { colors, isDark } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -55,19 +83,17 @@ export function Navigator() {
     colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={Home} />
-        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-        <Stack.Screen name="SegmentForm" component={SegmentFormScreen} />
-        <Stack.Screen name="TubeDetail" component={TubeDetailScreen} />
-        <Stack.Screen name="TubeForm" component={TubeFormScreen} />
-        <Stack.Screen name="HardwareDetail" component={HardwareDetailScreen} />
-        <Stack.Screen name="HardwareForm" component={HardwareFormScreen} />
-        <Stack.Screen name="HardwareLink" component={HardwareLinkScreen} />
-        <Stack.Screen name="ServiceForm" component={ServiceFormScreen} />
-        <Stack.Screen name="Picker" component={PickerScreen} />
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onStateChange={changedUnderFinger}
+    >
+      <Stack.Navigator {...STACK_PROPS}>
+        {Object.entries(STACKED).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
@@ -6,15 +7,19 @@ import { CrashScreen } from '../settings/CrashScreen';
 import { RecoveryScreen } from '../settings/RecoveryScreen';
 import { Navigator } from './Navigator';
 
+const PROJECT_LIST = { routes: [{ name: 'Home' }] };
+
 export function Root() {
   const isReady = useSelector(selectIsReady);
   const problem = useSelector(selectReadProblem);
+  // After a crash, a browser's address still names the screen that crashed.
+  const [initialState, setInitialState] = useState();
   if (problem) return <RecoveryScreen problem={problem} />;
   // Bare while loading, so that no empty state flashes.
   if (!isReady) return <Screen />;
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen}>
-      <Navigator />
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setInitialState(PROJECT_LIST)}>
+      <Navigator initialState={initialState} />
     </ErrorBoundary>
   );
 }

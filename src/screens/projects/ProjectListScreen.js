@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AddButton, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,15 +24,11 @@ const selectCounts = (state) =>
 
 function useTabs() {
   const counts = useSelector(selectCounts, shallowEqual);
-  return useMemo(
-    () =>
-      Object.entries(STATUSES).map(([value, label], i) => ({
-        value,
-        label,
-        count: formatCount(counts[i]),
-      })),
-    [counts],
-  );
+  return Object.entries(STATUSES).map(([value, label], i) => ({
+    value,
+    label,
+    count: formatCount(counts[i]),
+  }));
 }
 
 function NoProjects({ tab, isSearch, onCreate }) {

@@ -10,10 +10,12 @@ test('a failed write keeps the form, which asks before it is left', async () => 
   await app.pickDate('Installation date', new Date(2027, 2, 5, 12));
   phone.storage.failWhen = () => true;
   await app.tap('Save');
-  await app.see(/Could not save/);
+  await app.see(/^Could not save the project, .* storage may be full/);
+  expect(globalThis.takeLogged()).toEqual([expect.stringContaining('disk is full')]);
   await app.tapEach('Cancel', 'Keep editing');
   phone.storage.failWhen = null;
   await app.tap('Save');
+  expect(app.texts(/Could not/)).toEqual([]);
   expect((await app.stored()).projects).toMatchObject([
     { name: 'Kept', installDate: '2027-03-05' },
   ]);

@@ -5,6 +5,7 @@ export const CrashScreen = ({ resetErrorBoundary }) => (
     title="This screen could not be shown"
     message="Your saved records have not been changed."
     label="Back to projects"
-    onPress={() => resetErrorBoundary()}
+    onPress={resetErrorBoundary}
+    onReplaced={resetErrorBoundary}
   />
 );

@@ -5,9 +5,10 @@ import { TroubleScreen } from './TroubleScreen';
 
 export function RecoveryScreen({ problem }) {
   const dispatch = useDispatch();
-  const { toast } = useFeedback();
+  const { showFailure, clearFailure } = useFeedback();
   async function retry() {
-    if (!(await dispatch(openWorkshop()))) toast('The records still cannot be read.');
+    if (await dispatch(openWorkshop())) clearFailure();
+    else showFailure('The records still cannot be read.');
   }
   return (
     <TroubleScreen

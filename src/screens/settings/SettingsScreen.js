@@ -11,15 +11,13 @@ import { selectSettings } from '../../redux/selectors/workshop';
 import { DrawerScreen } from '../shared/frames';
 import { BackupActions } from './BackupActions';
 
-export function SettingsScreen({ navigation, route }) {
+export function SettingsScreen() {
   const settings = useSelector(selectSettings);
   const run = useCommand();
   const bind = (name) => ({
     value: settings[name],
     onChange: (value) => run(saveSettings({ [name]: value })),
   });
-  // A search or filter left over from the old records would hide the new ones.
-  const resetOtherScreens = () => navigation.reset({ routes: [route] });
   return (
     <DrawerScreen title="Settings">
       <Scroll>
@@ -38,7 +36,7 @@ export function SettingsScreen({ navigation, route }) {
           <Text>
             Records live only on this phone. Export is the backup: keep a copy somewhere else.
           </Text>
-          <BackupActions exportKind="primary" onReplaced={resetOtherScreens} />
+          <BackupActions exportKind="primary" />
         </Padded>
       </Scroll>
     </DrawerScreen>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/List';
@@ -28,7 +27,7 @@ export function projectChips(project, showsStatus) {
     .map(([label, tone]) => <Chip key={label} label={label} tone={tone} />);
 }
 
-export const ProjectRow = memo(function ProjectRow({ project, showsStatus }) {
+export function ProjectRow({ project, showsStatus }) {
   const openProject = useOpenProject();
   const load = loadOf(project);
   const chips = projectChips(project, showsStatus);
@@ -49,7 +48,7 @@ export const ProjectRow = memo(function ProjectRow({ project, showsStatus }) {
       {chips.length > 0 && <Wrap $gap="xs">{chips}</Wrap>}
     </ListRow>
   );
-});
+}
 
 export const renderWithStatus = (project) => (
   <ProjectRow key={project.id} project={project} showsStatus />

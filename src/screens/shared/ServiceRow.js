@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/List';
@@ -22,7 +21,7 @@ function selectSubject(state, { projectId, segmentId, tubeId }, hidesProject) {
   );
 }
 
-export const ServiceRow = memo(function ServiceRow({ entry, hidesProject }) {
+export function ServiceRow({ entry, hidesProject }) {
   const navigation = useNavigation();
   const subject = useSelector((state) => selectSubject(state, entry, hidesProject));
   const reading = entry.gaugeReading && formatAmount(entry.gaugeReading, entry.gaugeUnit);
@@ -44,4 +43,4 @@ export const ServiceRow = memo(function ServiceRow({ entry, hidesProject }) {
       )}
     </ListRow>
   );
-});
+}

@@ -3,8 +3,6 @@ import { AddButton, Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { BAR_TEXT_SCALE } from '../../components/Text';
-import { useSettled } from '../../components/useSettled';
-import { useGoBack } from '../../hooks/useGoBack';
 
 /** A screen that the sidebar leads to, with an add button if it has `onAdd`. */
 export function DrawerScreen({ title, addLabel, onAdd, children }) {
@@ -18,24 +16,15 @@ export function DrawerScreen({ title, addLabel, onAdd, children }) {
   );
 }
 
-/** Waits a moment after its screen appears or `settleOn` changes, so a stray second tap misses it. */
-export function SteadyButton({ settleOn, ...props }) {
-  const isFocused = useIsFocused();
-  const isSettled = useSettled(`${isFocused} ${settleOn}`);
-  return <Button disabled={!isFocused || !isSettled} {...props} />;
-}
+export const BarButton = (props) => <Button kind="quiet" maxScale={BAR_TEXT_SCALE} {...props} />;
 
 /** A screen pushed over another, with Edit in its header if it has `onEdit`. */
 export function PushedScreen({ onEdit, ...props }) {
-  const goBack = useGoBack();
+  const { goBack } = useNavigation();
   return (
     <Screen
       left={<IconButton label="Back" icon="back" onPress={goBack} />}
-      right={
-        onEdit && (
-          <SteadyButton kind="quiet" label="Edit" maxScale={BAR_TEXT_SCALE} onPress={onEdit} />
-        )
-      }
+      right={onEdit && <BarButton label="Edit" onPress={onEdit} />}
       {...props}
     />
   );

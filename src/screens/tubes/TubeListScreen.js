@@ -3,12 +3,11 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
+import { List, ListRow } from '../../components/List';
 import { GASES } from '../../redux/rules/records/vocabulary';
 import { filterTubes, tubeDetails, tubeName } from '../../redux/rules/trade/library';
 import { selectManufacturers, selectTubes } from '../../redux/selectors/library';
 import { selectSettings } from '../../redux/selectors/workshop';
-import { LibraryRow } from '../shared/library/LibraryRow';
 import { DrawerScreen } from '../shared/frames';
 
 export function TubeListScreen({ navigation }) {
@@ -28,11 +27,10 @@ export function TubeListScreen({ navigation }) {
   }
 
   const renderItem = ({ item }) => (
-    <LibraryRow
-      id={item.id}
+    <ListRow
       title={tubeName(item)}
-      detail={tubeDetails(item, pressureUnit)}
-      screen="TubeDetail"
+      details={[tubeDetails(item, pressureUnit)]}
+      onPress={() => navigation.navigate('TubeDetail', { id: item.id })}
     />
   );
 

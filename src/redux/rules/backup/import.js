@@ -1,13 +1,8 @@
 import { BACKUP_VERSION } from './export';
-import {
-  COLLECTIONS,
-  COLLECTION_NAMES,
-  LIST_NAMES,
-  mapCollections,
-  referenceProblem,
-} from '../records/collections';
+import { COLLECTIONS, COLLECTION_NAMES, LIST_NAMES, mapCollections } from '../records/collections';
 import { canonicalInstant } from '../format/dates';
 import { BACKUP_MAX_BYTES, NAME_MAX_CHARACTERS } from '../records/limits';
+import { referenceProblem } from '../records/references';
 import { refusal } from '../refusal';
 import { createRecordChecker } from '../records/schemas';
 import { capitalise, quoted, shorten } from '../format/text';

@@ -83,23 +83,6 @@ export function powerMismatch(item, { transformerKv, transformerMa }) {
 export const changesBuild = (item, fields) =>
   Object.keys(fields).some((name) => name !== 'notes' && !sameValue(item[name], fields[name]));
 
-const PLACES_USED = {
-  tubes: [['segments', 'tubeId']],
-  hardware: [
-    ['projectHardware', 'hardwareId'],
-    ['segments', 'hardwareId'],
-  ],
-};
-
-/** The ids of the projects that use an item. `where(collection, field, value)` finds records. */
-export function projectIdsUsing(collection, id, where) {
-  const ids = new Set();
-  for (const [owner, field] of PLACES_USED[collection]) {
-    where(owner, field, id).forEach((use) => ids.add(use.projectId));
-  }
-  return ids;
-}
-
 export const PROJECTS_NAMED = 3;
 
 export const namesOf = (projects) =>

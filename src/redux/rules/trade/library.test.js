@@ -1,4 +1,4 @@
-import { powerMismatch } from './library';
+import { powerMismatch, pressureWarning } from './library';
 
 const rating = { transformerKv: 9, transformerMa: 30 };
 
@@ -9,4 +9,9 @@ test.each([
   ['electrode', 20, 'mA', 'Rated 20 mA, below this project’s 30 mA'],
 ])('a %s rated %d %s', (type, ratingValue, ratingUnit, message) => {
   expect(powerMismatch({ type, ratingValue, ratingUnit }, rating)).toBe(message);
+});
+
+test('a fill warns above 30 torr', () => {
+  expect(pressureWarning(30, 'torr')).toBeNull();
+  expect(pressureWarning(35, 'torr')).toMatch(/^Over 30 torr/);
 });

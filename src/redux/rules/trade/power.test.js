@@ -25,3 +25,9 @@ test('a rating has moved only if there was one before', () => {
   expect(ratingMovedFrom(rating, { ...rating, transformerMa: 60 })).toBe(true);
   expect(ratingMovedFrom({}, rating)).toBe(false);
 });
+
+test('footage equal to the maximum is not over it', () => {
+  expect(footageOf({ totalLengthFt: 24, sectionCount: 2, transformerMaxFt: 26 }).isOver).toBe(
+    false,
+  );
+});

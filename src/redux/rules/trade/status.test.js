@@ -1,8 +1,8 @@
-import { standingAfter } from './status';
+import { statusAndDateAfter } from './status';
 
 test('a move keeps a date that is there, unless today is chosen', () => {
   const dayAfter = (from, to, useToday) =>
-    standingAfter({ status: from, installDate: '2027-05-01' }, to, {
+    statusAndDateAfter({ status: from, installDate: '2027-05-01' }, to, {
       today: '2027-01-06',
       useToday,
     }).installDate;
@@ -15,5 +15,5 @@ test.each([
   ['installed', 'This project is already installed.'],
   ['active', 'This project is installed, so it cannot become active.'],
 ])('an installed project is not moved to %s', (status, cause) => {
-  expect(() => standingAfter({ status: 'installed' }, status, {})).toThrow(cause);
+  expect(() => statusAndDateAfter({ status: 'installed' }, status, {})).toThrow(cause);
 });

@@ -9,7 +9,6 @@ import { darkTheme } from '../../../components/theme';
 import { formatAmount } from '../../../redux/rules/format/numbers';
 import { footageOf, formatRating, loadOf } from '../../../redux/rules/trade/power';
 import { formatFeet } from '../../../redux/rules/format/units';
-import { SteadyButton } from '../../shared/frames';
 
 const HELP =
   'Headroom compares your estimated load with the nameplate mA, which is the transformer’s short-circuit current. Footage is what overloads a neon transformer: the glass, plus 1 ft for each electrode pair, against the maximum on the maker’s chart. Neither replaces a test of the finished sign.';
@@ -24,14 +23,7 @@ function Load({ project, onEdit }) {
             'Add transformer rating',
           ]
         : ['estimatedLoadMa', 'Add estimated load'];
-    return (
-      <SteadyButton
-        settleOn={project.status}
-        icon="add"
-        label={label}
-        onPress={() => onEdit(field)}
-      />
-    );
+    return <Button icon="add" label={label} onPress={() => onEdit(field)} />;
   }
   return (
     <Spread accessible role="img" aria-label={load.summary}>
@@ -67,12 +59,7 @@ function Footage({ project, onEdit }) {
         {footage.sum}
       </Text>
       {!hasMaximum && (
-        <SteadyButton
-          settleOn={project.status}
-          icon="add"
-          label="Add maximum footage"
-          onPress={() => onEdit('transformerMaxFt')}
-        />
+        <Button icon="add" label="Add maximum footage" onPress={() => onEdit('transformerMaxFt')} />
       )}
     </Stack>
   );

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { v4 as uuid } from 'uuid';
+import { Button } from '../../../components/Button';
 import { BAR_TEXT_SCALE } from '../../../components/Text';
 import { useCommand } from '../../../hooks/useCommand';
+import { useOneAtATime } from '../../../hooks/useOneAtATime';
 import { repeatProject } from '../../../redux/commands/projects';
 import { createProjectDetailSelector } from '../../../redux/selectors/projectDetail';
-import { DeletedScreen, PushedScreen, SteadyButton } from '../../shared/frames';
+import { DeletedScreen, PushedScreen } from '../../shared/frames';
 import { SegmentList } from '../segments/SegmentList';
 import { ProjectRecords } from './ProjectRecords';
 import { ProjectSummary } from './ProjectSummary';
@@ -14,19 +15,14 @@ import { ProjectSummary } from './ProjectSummary';
 function DuplicateButton({ project }) {
   const navigation = useNavigation();
   const run = useCommand();
-  // Taps that come before the repeat opens share its id, and so make one repeat.
-  const repeatId = useRef(null);
-
-  async function duplicate() {
-    const id = (repeatId.current ??= uuid());
-    if (!(await run(repeatProject({ sourceId: project.id, id })))) return;
-    if (repeatId.current !== id) return;
-    repeatId.current = null;
-    if (navigation.isFocused()) navigation.push('ProjectDetail', { id, isCopy: true });
-  }
+  const oneAtATime = useOneAtATime();
+  const duplicate = oneAtATime(async () => {
+    const done = await run(repeatProject({ sourceId: project.id }));
+    if (done) navigation.push('ProjectDetail', { id: done.result, isCopy: true });
+  });
 
   return (
-    <SteadyButton
+    <Button
       kind="primary"
       icon="repeat"
       label="Duplicate as repeat order"
@@ -39,14 +35,12 @@ function DuplicateButton({ project }) {
 export function ProjectDetailScreen({ navigation, route }) {
   const { id, isCopy } = route.params;
   const detail = useSelector(useMemo(() => createProjectDetailSelector(id), [id]));
-  // What lies below the segments is mostly off the screen, so it is drawn after the rest.
-  const isTopDrawn = useDeferredValue(true, false);
   if (!detail) return <DeletedScreen title="Project" />;
 
   const { project, segments } = detail;
   function edit(focus) {
     if (isCopy) navigation.setParams({ isCopy: false });
-    navigation.navigate('ProjectForm', { id, focus });
+    navigation.navigate('ProjectForm', { projectId: id, focus });
   }
   const isJustCopied = isCopy && project.updatedAt === project.createdAt;
   return (
@@ -59,7 +53,7 @@ export function ProjectDetailScreen({ navigation, route }) {
         project={project}
         segments={segments}
         above={<ProjectSummary detail={detail} isJustCopied={isJustCopied} onEdit={edit} />}
-        below={isTopDrawn ? <ProjectRecords detail={detail} /> : null}
+        below={<ProjectRecords detail={detail} />}
       />
     </PushedScreen>
   );

@@ -4,14 +4,11 @@ import { useFeedback } from '../../../components/Feedback';
 import { Facts, Section, SectionHead, SectionText } from '../../../components/Section';
 import { Padded } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { deleteProject } from '../../../redux/commands/projects';
 import { formatDayOf } from '../../../redux/rules/format/dates';
 import { countedParts, listed, quoted } from '../../../redux/rules/format/text';
 import { LinkRow } from './LinkRow';
-import { SteadyButton } from '../../shared/frames';
 import { ServiceRow } from '../../shared/ServiceRow';
-import { EarlierBuilds } from './EarlierBuilds';
 import { renderWithStatus } from '../../shared/ProjectRow';
 
 function whatDeletingDoes({ segments, links, entries, repeats }) {
@@ -28,7 +25,7 @@ function whatDeletingDoes({ segments, links, entries, repeats }) {
 
 function DeleteButton({ detail }) {
   const { project } = detail;
-  const goBack = useGoBack();
+  const { goBack } = useNavigation();
   const run = useCommand();
   const { confirm } = useFeedback();
 
@@ -41,13 +38,13 @@ function DeleteButton({ detail }) {
     if (isConfirmed && (await run(deleteProject({ id: project.id })))) goBack();
   }
 
-  return <SteadyButton kind="danger" label="Delete" onPress={remove} />;
+  return <Button kind="danger" label="Delete" onPress={remove} />;
 }
 
 /** The part of a project's screen below its segments. */
 export function ProjectRecords({ detail }) {
   const navigation = useNavigation();
-  const { project, links, entries, earlier, repeats } = detail;
+  const { project, links, entries, repeats } = detail;
   const addButton = (label, text, screen) => (
     <Button
       kind="quiet"
@@ -81,7 +78,6 @@ export function ProjectRecords({ detail }) {
         empty="No service entries."
       />
       <Section title="Repeats" items={repeats} renderItem={renderWithStatus} />
-      <EarlierBuilds builds={earlier} />
       <Padded $gap="l">
         <Facts
           facts={{

@@ -30,9 +30,7 @@ export function ProjectSummary({ detail, isJustCopied, onEdit }) {
           <CopiedNotice {...{ project, segments, links }} onCheck={() => onEdit()} />
         )}
         <StatusActions project={project} />
-        {origin?.recheckReason && (
-          <RecheckNotice settleOn={project.status} reason={origin.recheckReason} onEdit={onEdit} />
-        )}
+        {origin?.recheckReason && <RecheckNotice reason={origin.recheckReason} onEdit={onEdit} />}
         <PowerPanel project={project} onEdit={onEdit} />
       </Inset>
       {origin && <RepeatOrigin {...origin} />}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/List';
 import { Notice } from '../../../components/Notice';
 import { SectionHead } from '../../../components/Section';
@@ -6,7 +7,6 @@ import { Text } from '../../../components/Text';
 import { Padded } from '../../../components/layout';
 import { formatRating } from '../../../redux/rules/trade/power';
 import { countedParts, listed } from '../../../redux/rules/format/text';
-import { SteadyButton } from '../../shared/frames';
 import { useOpenProject } from '../../shared/ProjectRow';
 
 export function CopiedNotice({ project, segments, links, onCheck }) {
@@ -20,22 +20,18 @@ export function CopiedNotice({ project, segments, links, onCheck }) {
       title="Repeat order created"
       message={`Copied ${copied}. Service entries stay with the original. Check the location, date and notes.`}
     >
-      <SteadyButton label="Check details" onPress={onCheck} />
+      <Button label="Check details" onPress={onCheck} />
     </Notice>
   );
 }
 
-export function RecheckNotice({ reason, settleOn, onEdit }) {
+export function RecheckNotice({ reason, onEdit }) {
   return (
     <Notice
       title="Recheck the maximum footage"
       message={`The ${reason} differs from the original’s, and the maximum depends on it.`}
     >
-      <SteadyButton
-        settleOn={settleOn}
-        label="Edit maximum footage"
-        onPress={() => onEdit('transformerMaxFt')}
-      />
+      <Button label="Edit maximum footage" onPress={() => onEdit('transformerMaxFt')} />
     </Notice>
   );
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
+import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../components/Feedback';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Column, Columns, Fill, Row, Stack } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
 import { useOneAtATime } from '../../../hooks/useOneAtATime';
-import { moveProject, undoMove } from '../../../redux/commands/projects';
+import { changeStatus, undoStatusChange } from '../../../redux/commands/projects';
 import { formatDay, localDay } from '../../../redux/rules/format/dates';
-import { STATUS_MOVES, isDatedAhead, sameStanding } from '../../../redux/rules/trade/status';
-import { SteadyButton } from '../../shared/frames';
+import { STATUS_MOVES, isDatedAhead, sameStatusAndDate } from '../../../redux/rules/trade/status';
 
 const MOVES = {
   installed: { label: 'Mark installed', done: 'Marked installed' },
@@ -36,12 +36,12 @@ export function StatusActions({ project }) {
     const isEarly = status === 'installed' && isDatedAhead(project, localDay(new Date()));
     const day = isEarly ? await askForDay() : 'kept';
     if (!day) return;
-    const done = await run(moveProject({ id: project.id, status, useToday: day === 'today' }));
+    const done = await run(changeStatus({ id: project.id, status, useToday: day === 'today' }));
     if (done) setLastMove(done.result);
   });
 
   const undo = oneAtATime(async () => {
-    if (await run(undoMove(lastMove))) setLastMove(null);
+    if (await run(undoStatusChange(lastMove))) setLastMove(null);
   });
 
   return (
@@ -49,21 +49,17 @@ export function StatusActions({ project }) {
       <Columns>
         {STATUS_MOVES[project.status].map((status) => (
           <Column key={status}>
-            <SteadyButton
-              settleOn={project.status}
-              label={MOVES[status].label}
-              onPress={() => move(status)}
-            />
+            <Button label={MOVES[status].label} onPress={() => move(status)} />
           </Column>
         ))}
       </Columns>
-      {lastMove && sameStanding(project, lastMove.after) && (
+      {lastMove && sameStatusAndDate(project, lastMove.after) && (
         <Notice>
           <Row>
             <Fill>
               <Text variant="label">{MOVES[project.status].done}</Text>
             </Fill>
-            <SteadyButton settleOn={project.status} kind="quiet" label="Undo" onPress={undo} />
+            <Button kind="quiet" label="Undo" onPress={undo} />
           </Row>
         </Notice>
       )}

@@ -21,8 +21,8 @@ const CODECS = {
 };
 
 export function ProjectFormScreen({ navigation, route }) {
-  const { id: editedId, focus } = route.params ?? {};
-  const opened = useOpenedRecord('projects', editedId);
+  const { projectId, focus } = route.params ?? {};
+  const opened = useOpenedRecord('projects', projectId);
   const { id, isNew, record } = opened;
   const form = useRecordForm(opened, CODECS);
 

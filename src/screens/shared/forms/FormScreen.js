@@ -3,11 +3,10 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../components/Feedback';
 import { Screen, Scroll } from '../../../components/Screen';
-import { BAR_TEXT_SCALE } from '../../../components/Text';
 import { Padded } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { useOneAtATime } from '../../../hooks/useOneAtATime';
+import { BarButton } from '../frames';
 
 /**
  * `toCommand(fields)` gives the command that saves, or nothing to stay on the form.
@@ -20,25 +19,29 @@ export function FormScreen({ title, form, toCommand, onSaved, removal, children 
   const oneAtATime = useOneAtATime();
   const { confirm } = useFeedback();
 
+  async function runAndLeave(command, navigate) {
+    const done = await run(command);
+    if (done) form.leave(navigate);
+    return done;
+  }
+
   async function save(fields) {
     const command = await toCommand(fields);
-    if (command && (await run(command))) form.leave(onSaved);
+    if (command) await form.whileSaving(runAndLeave(command, onSaved));
   }
 
   async function remove() {
     const isConfirmed = await confirm({ ...removal.question, label: removal.confirmLabel });
-    if (isConfirmed && (await run(removal.command))) form.leave();
+    if (isConfirmed) await form.whileSaving(runAndLeave(removal.command));
   }
 
-  const barButton = { kind: 'quiet', maxScale: BAR_TEXT_SCALE };
-  const cancel = useGoBack();
   const submit = oneAtATime(() => navigation.isFocused() && form.handleSubmit(save)());
   return (
     <Screen
       isModal
       title={title}
-      left={<Button {...barButton} label="Cancel" onPress={cancel} />}
-      right={<Button {...barButton} label="Save" onPress={submit} />}
+      left={<BarButton label="Cancel" onPress={navigation.goBack} />}
+      right={<BarButton label="Save" onPress={submit} />}
     >
       <Scroll>
         <FormProvider {...form}>

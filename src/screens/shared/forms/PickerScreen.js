@@ -7,12 +7,12 @@ import { SearchBox } from '../../../components/fields/TextField';
 import { Padded } from '../../../components/layout';
 import { selectSettings } from '../../../redux/selectors/workshop';
 import { PushedScreen } from '../frames';
-import { returnPick } from './RecordField';
+import { returnPick } from './picking';
 import { PICKABLE } from './pickable';
 
 export function PickerScreen({ navigation, route }) {
-  const { asker, projectId, chosenId } = route.params;
-  const { title, searchLabel, describe, selectMatches, add } = PICKABLE[asker.collection];
+  const { collection, projectId, chosenId } = route.params;
+  const { title, searchLabel, describe, selectMatches, add } = PICKABLE[collection];
   const [query, setQuery] = useState('');
   const records = useSelector((state) => selectMatches(state, query, projectId));
   const settings = useSelector(selectSettings);
@@ -24,7 +24,7 @@ export function PickerScreen({ navigation, route }) {
         title={name}
         details={[detail]}
         after={item.id === chosenId && <ChosenMark />}
-        onPress={() => navigation.isFocused() && returnPick(navigation, asker, item.id)}
+        onPress={() => navigation.isFocused() && returnPick(navigation, item.id)}
       />
     );
   }
@@ -32,7 +32,7 @@ export function PickerScreen({ navigation, route }) {
   const otherwise = query
     ? 'Check the spelling, or try fewer words.'
     : 'Go back and leave this empty.';
-  const addOne = () => navigation.navigate(add.screen, { asker: { ...asker, screensAbove: 2 } });
+  const addOne = () => navigation.navigate(add.screen, { forPicker: true });
   return (
     <PushedScreen title={title}>
       <Padded>

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../components/Feedback';
-import { List, ROWS_UNDER_HEADER } from '../../../components/List';
+import { List } from '../../../components/List';
 import { Facts, SectionHead, SectionText } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { Inset, Panel } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
-import { useGoBack } from '../../../hooks/useGoBack';
 import { deleteLibraryItem } from '../../../redux/commands/library';
 import { COLLECTIONS } from '../../../redux/rules/records/collections';
 import { PROJECTS_NAMED, inUseMessage } from '../../../redux/rules/trade/library';
 import { quoted } from '../../../redux/rules/format/text';
 import { selectProjectsUsing } from '../../../redux/selectors/library';
-import { PushedScreen, SteadyButton } from '../frames';
+import { PushedScreen } from '../frames';
 import { renderWithStatus, useOpenProject } from '../ProjectRow';
 
 const renderProject = ({ item }) => renderWithStatus(item);
@@ -21,7 +21,6 @@ const renderProject = ({ item }) => renderWithStatus(item);
 export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
   const openProject = useOpenProject();
-  const goBack = useGoBack();
   const run = useCommand();
   const { ask, confirm } = useFeedback();
   const projects = useSelector((state) => selectProjectsUsing(state, collection, item.id));
@@ -46,7 +45,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
       label: `Delete ${noun}`,
     });
     const command = deleteLibraryItem({ collection, id: item.id });
-    if (isConfirmed && (await run(command))) goBack();
+    if (isConfirmed && (await run(command))) navigation.goBack();
   }
 
   const header = (
@@ -59,11 +58,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
           <Facts facts={facts} />
           {Boolean(item.notes) && <Text selectable>{item.notes}</Text>}
         </Panel>
-        <SteadyButton
-          kind="danger"
-          label="Delete"
-          onPress={projects.length ? explainInUse : remove}
-        />
+        <Button kind="danger" label="Delete" onPress={projects.length ? explainInUse : remove} />
       </Inset>
       <SectionHead title="Used in" />
     </>
@@ -73,7 +68,6 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
     <PushedScreen title={title} onEdit={() => navigation.navigate(formScreen, { id: item.id })}>
       <List
         data={projects}
-        initialNumToRender={ROWS_UNDER_HEADER}
         renderItem={renderProject}
         ListHeaderComponent={header}
         ListEmptyComponent={<SectionText>No project uses this {noun}.</SectionText>}

@@ -7,12 +7,12 @@ import { COLLECTIONS } from '../../../redux/rules/records/collections';
 import { changesBuild, namesOf } from '../../../redux/rules/trade/library';
 import { selectProjectsUsing } from '../../../redux/selectors/library';
 import { FormScreen } from '../forms/FormScreen';
-import { returnPick } from '../forms/RecordField';
+import { returnPick } from '../forms/picking';
 
 /** The form of a tube or hardware item, which asks before it changes a finished build. */
 export function LibraryForm({ opened, detailScreen, ...props }) {
   const navigation = useNavigation();
-  const { asker } = useRoute().params ?? {};
+  const { forPicker } = useRoute().params ?? {};
   const store = useStore();
   const { ask, toast } = useFeedback();
   const { collection, record, id, isNew, newId } = opened;
@@ -46,7 +46,7 @@ export function LibraryForm({ opened, detailScreen, ...props }) {
   }
 
   function onSaved() {
-    if (asker) return returnPick(navigation, asker, id);
+    if (forPicker) return returnPick(navigation, id);
     if (!isSavedAsNew.current) return navigation.goBack();
     toast(`Saved as a new ${noun}`);
     return navigation.popTo(detailScreen, { id: newId });

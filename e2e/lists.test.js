@@ -1,0 +1,97 @@
+import { generateRecords } from '../testing/generator';
+import { driveBrowser } from './browserDriver';
+
+const app = driveBrowser();
+
+const SCROLLER = `(() => {
+  let node = document.elementFromPoint(100, 500);
+  while (getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
+  return node;
+})()`;
+
+const rowAt = (y) =>
+  app.page.evaluate(`document.elementFromPoint(100, ${y}).closest("button")?.textContent`);
+
+/** Resolves with how far the list went, and at how many steps the screen's foot had no row. */
+async function scrollSteadily() {
+  let blanks = 0;
+  await app.page.waitForTimeout(500);
+  await app.page.mouse.move(100, 500);
+  for (let step = 0; step < 50; step++) {
+    await app.page.mouse.wheel(0, 150);
+    await app.page.waitForTimeout(40);
+    if (!(await rowAt(740))) blanks++;
+  }
+  await app.page.waitForTimeout(500);
+  return { distance: await app.page.evaluate(`${SCROLLER}.scrollTop`), blanks };
+}
+
+test.each([
+  ['Installed', ['Installed']],
+  ['Service Log', ['Open menu', 'Service Log']],
+  ['the project picker', ['Open menu', 'Service Log', 'Add service entry', 'Project']],
+  ['an item’s projects', ['Open menu', 'Hardware', '13 mm shell']],
+])('a steady scroll through %s goes the whole way', async (name, taps) => {
+  await app.launch(generateRecords({ projects: 1000 }));
+  await app.tapEach(...taps);
+  expect(await scrollSteadily()).toEqual({ distance: 7500, blanks: 0 });
+});
+
+test('a project of 300 segments scrolls the whole way, and then draws nothing', async () => {
+  const records = generateRecords({ projects: 1, segments: 300 });
+  await app.launch(records);
+  await app.tap(records.projects[0].name);
+  expect(await scrollSteadily()).toEqual({ distance: 7500, blanks: 0 });
+  await app.page.evaluate(`window.redraws = 0;
+    const nextFrame = requestAnimationFrame;
+    requestAnimationFrame = (draw) => (redraws++, nextFrame(draw));
+    new MutationObserver(() => redraws++).observe(document.body, { subtree: true, childList: true, attributes: true })`);
+  await app.page.waitForTimeout(1000);
+  expect(await app.page.evaluate('redraws')).toBe(0);
+});
+
+test('coming back from a project keeps the tab, search and scroll position', async () => {
+  await app.launch(generateRecords({ projects: 1000 }));
+  await app.tap('Installed');
+  await app.type('Search projects', 'quay');
+  await app.page.mouse.move(195, 500);
+  for (let turn = 0; turn < 6; turn++) {
+    await app.page.mouse.wheel(0, 400);
+    await app.page.waitForTimeout(300);
+  }
+  await app.page.waitForTimeout(500);
+  const before = await rowAt(500);
+  await app.page.mouse.click(195, 500);
+  await app.see('Duplicate as repeat order');
+  await app.page.waitForTimeout(700);
+  await app.tap('Back');
+  await app.page.waitForTimeout(700);
+  expect(before).toContain('Quay');
+  expect(await rowAt(500)).toBe(before);
+  expect(await app.field('Search projects').inputValue()).toBe('quay');
+});
+
+test('another tab or search starts a scrolled list at its top, and fills the screen', async () => {
+  await app.launch(generateRecords({ projects: 1000 }));
+  async function firstAndLastRows() {
+    await app.page.waitForTimeout(1000);
+    return [await rowAt(170), await rowAt(835)];
+  }
+  async function scrollDown() {
+    await app.page.mouse.move(195, 500);
+    await app.page.mouse.wheel(0, 1000);
+    return firstAndLastRows();
+  }
+
+  const atTop = await firstAndLastRows();
+  expect(atTop).toEqual([expect.stringContaining(' mA'), expect.stringContaining(' mA')]);
+  await app.tap('Installed');
+  await scrollDown();
+  await app.tap('Active');
+  expect(await firstAndLastRows()).toEqual(atTop);
+
+  await app.type('Search projects', 'a');
+  expect(await scrollDown()).not.toEqual(atTop);
+  await app.tap('Clear search');
+  expect(await firstAndLastRows()).toEqual(atTop);
+});

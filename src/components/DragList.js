@@ -1,0 +1,46 @@
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import styled from 'styled-components/native';
+import { Icon } from './Icon';
+import { Inset } from './layout';
+import { touch } from './theme';
+
+const Grip = styled.View`
+  width: 56px;
+  height: ${touch};
+  align-items: center;
+  justify-content: center;
+`;
+
+export const DragHandle = ({ label }) => (
+  <Sortable.Handle>
+    <Grip accessible role="button" aria-label={label} tabIndex={-1} style={{ touchAction: 'none' }}>
+      <Icon name="grip" tone="muted" />
+    </Grip>
+  </Sortable.Handle>
+);
+
+/** Rows that are dragged by their DragHandle. `onMove(from, to)` follows each drop. */
+export function DragList({ data, renderItem, onMove }) {
+  const scroller = useAnimatedRef();
+  return (
+    <Animated.ScrollView ref={scroller}>
+      <Inset>
+        <Sortable.Grid
+          {...{ data, renderItem }}
+          customHandle
+          scrollableRef={scroller}
+          rowGap={4}
+          overDrag="vertical"
+          dragActivationDelay={0}
+          enableActiveItemSnap={false}
+          activeItemScale={1.03}
+          inactiveItemOpacity={0.7}
+          activationAnimationDuration={120}
+          dropAnimationDuration={120}
+          onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+        />
+      </Inset>
+    </Animated.ScrollView>
+  );
+}

@@ -1,0 +1,20 @@
+import { Fill } from '../layout';
+import { touchBegan, touchEnded } from './strayTouches';
+
+const touchOf = ({ nativeEvent: { timestamp, pageX, pageY } }) => ({
+  time: timestamp,
+  x: pageX,
+  y: pageY,
+});
+
+/** Takes a stray touch for itself. Capture follows React's tree, so it covers a Modal too. */
+export const TapGuard = ({ children }) => (
+  <Fill
+    onStartShouldSetResponderCapture={(event) => touchBegan(touchOf(event))}
+    // True keeps the touch from native views as well.
+    onResponderGrant={() => true}
+    onTouchEndCapture={(event) => touchEnded(touchOf(event))}
+  >
+    {children}
+  </Fill>
+);

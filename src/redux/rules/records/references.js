@@ -1,0 +1,47 @@
+import { COLLECTIONS } from './collections';
+
+// What deleting a record does to those that refer to it. Any other outcome is a function from
+// the referring records, and the deleted one, to what they become.
+export const BLOCKED = 'blocked';
+export const DELETED_TOO = 'deleted too';
+
+const unlinked = (field) => (records) => records.map((record) => ({ ...record, [field]: null }));
+
+export const REFERENCES = [
+  ['projects', 'sourceProjectId', 'projects', unlinked('sourceProjectId')],
+  ['segments', 'projectId', 'projects', DELETED_TOO],
+  ['segments', 'tubeId', 'tubes', BLOCKED],
+  ['segments', 'hardwareId', 'hardware', BLOCKED],
+  ['projectHardware', 'projectId', 'projects', DELETED_TOO],
+  ['projectHardware', 'hardwareId', 'hardware', BLOCKED],
+  ['serviceEntries', 'projectId', 'projects', unlinked('projectId')],
+  ['serviceEntries', 'segmentId', 'segments', unlinked('segmentId')],
+  ['serviceEntries', 'tubeId', 'tubes', unlinked('tubeId')],
+].map(([from, field, to, onDelete]) => ({ from, field, to, onDelete }));
+
+/** What is wrong with a record's references, if anything. `find(collection, id)` looks one up. */
+export function referenceProblem(collection, record, find) {
+  for (const { from, field, to } of REFERENCES) {
+    if (from === collection && record[field] != null && !find(to, record[field])) {
+      return `it refers to a ${COLLECTIONS[to].noun} that does not exist`;
+    }
+  }
+  if (collection === 'projects' && record.sourceProjectId === record.id) {
+    return 'it is a repeat of itself';
+  }
+  const { projectId, segmentId } = record;
+  if (projectId && segmentId && find('segments', segmentId).projectId !== projectId) {
+    return 'its segment belongs to another project';
+  }
+  return null;
+}
+
+/** The ids of the projects that block deleting a record. `where` is a transaction's. */
+export function projectIdsUsing(collection, id, where) {
+  const ids = new Set();
+  for (const { from, field, to, onDelete } of REFERENCES) {
+    if (to !== collection || onDelete !== BLOCKED) continue;
+    where(from, field, id).forEach((use) => ids.add(use.projectId));
+  }
+  return ids;
+}

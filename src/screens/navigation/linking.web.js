@@ -1,0 +1,46 @@
+import { getStateFromPath } from '@react-navigation/native';
+
+// Ids go in the query, where any text is safe.
+const config = {
+  initialRouteName: 'Home',
+  screens: {
+    Home: {
+      screens: {
+        Projects: '',
+        Tubes: 'tubes',
+        Hardware: 'hardware',
+        ServiceLog: 'service',
+        Settings: 'settings',
+      },
+    },
+    ProjectDetail: 'project',
+    ProjectForm: 'project/edit',
+    SegmentForm: 'project/segment',
+    Reorder: 'project/reorder',
+    HardwareLink: 'project/hardware',
+    TubeDetail: 'tubes/item',
+    TubeForm: 'tubes/edit',
+    HardwareDetail: 'hardware/item',
+    HardwareForm: 'hardware/edit',
+    ServiceForm: 'service/entry',
+    Picker: 'choose',
+  },
+};
+
+/** A project's own screens open over its page. A picker does not open, having lost its form. */
+function routesFor(route) {
+  const id = route.params?.projectId;
+  return [
+    ...(id ? [{ name: 'ProjectDetail', params: { id } }] : []),
+    ...(route.name === 'Picker' ? [] : [{ ...route, params: route.params ?? {} }]),
+  ];
+}
+
+export const linking = {
+  prefixes: [],
+  config,
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    return state && { routes: state.routes.flatMap(routesFor) };
+  },
+};
