@@ -6,15 +6,15 @@ import { v4 as uuid } from 'uuid';
 import { FeedbackProvider } from './src/components/Feedback';
 import { PhoneTheme } from './src/components/PhoneTheme';
 import { TapGuard } from './src/components/taps/TapGuard';
+import { copiesFolder } from './src/hooks/backup/copiesFolder';
 import { openWorkshop } from './src/redux/commands/workshop';
 import { openDeviceStorage } from './src/redux/storage/deviceStorage';
-import { createRepository } from './src/redux/storage/repository';
 import { createStore } from './src/redux/store';
 import { Root } from './src/screens/navigation/Root';
 
 export default function App() {
   const [store] = useState(() =>
-    createStore({ repository: createRepository(openDeviceStorage()), newId: uuid }),
+    createStore({ openStorage: openDeviceStorage, folder: copiesFolder, newId: uuid }),
   );
   useEffect(() => {
     store.dispatch(openWorkshop());

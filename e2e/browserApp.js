@@ -10,6 +10,7 @@ const DOUBLE_TAP_MS = 310;
 const withStore = (mode, body) => `new Promise((resolve, reject) => {
   const request = indexedDB.open('${DATABASE}', 1);
   request.onupgradeneeded = () => request.result.createObjectStore('entries');
+  request.onerror = () => resolve();
   request.onsuccess = () => {
     const transaction = request.result.transaction('entries', '${mode}');
     const store = transaction.objectStore('entries');
@@ -46,7 +47,7 @@ export function createBrowserApp(getBrowser, url) {
     problems: [],
 
     async launch(records, options) {
-      await app.launchOn(records && (await documentsOf(records)), options);
+      await app.launchOn(records && documentsOf(records), options);
     },
 
     async launchOn(documents, { width = 390, height = 844, textScale = 1, ...options } = {}) {
@@ -63,19 +64,23 @@ export function createBrowserApp(getBrowser, url) {
       app.page = await app.context.newPage();
       app.devTools = await app.context.newCDPSession(app.page);
       await app.devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
-      if (documents) {
-        const blank = `${url}blank`;
-        await app.page.route(blank, (route) =>
-          route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-        );
-        await app.page.goto(blank);
-        for (const [key, text] of Object.entries(documents)) {
+      await app.whileClosed(async () => {
+        for (const [key, text] of Object.entries(documents ?? {})) {
           await app.page.evaluate(putAll({ [key]: text }));
         }
-        await app.page.unrouteAll();
-      }
-      await app.page.goto(url);
-      await app.ready();
+      });
+    },
+
+    /** Runs `work` on a blank page of the app's origin, then opens the app. */
+    async whileClosed(work) {
+      const blank = `${url}blank`;
+      await app.page.route(blank, (route) =>
+        route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+      );
+      await app.page.goto(blank);
+      await work();
+      await app.page.unrouteAll();
+      await app.restart();
     },
 
     async ready() {

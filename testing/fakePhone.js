@@ -1,9 +1,9 @@
 import { NativeModules, Platform } from 'react-native';
+import { CACHE, createFileSystem } from './fakeFiles';
 import { createMemoryStorage } from './memoryStorage';
 
 // Stands in for native modules only: each library's own JavaScript runs on top of these.
 
-const CACHE = '/app data/cache';
 const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
 const nativeError = (code, message) => Object.assign(new Error(message), { code });
 
@@ -13,10 +13,13 @@ export const phone = {};
 export function resetPhone(documents) {
   Object.assign(phone, {
     storage: createMemoryStorage(documents),
+    otherStorages: {},
     files: new Map(),
+    failFileCallWhen: null,
     isDiskFull: false,
-    /** { path, bytes } of each file handed to the share sheet. */
+    /** Each file, as { path, bytes }, or { message } that has left through a sheet. */
     shared: [],
+    dismissesSheets: false,
     /** Chooses a target on the share sheet, then backs out of it. */
     cancelsShareTarget: false,
     /** { bytes, reportedSize, realSize }, or null to cancel the picker. */
@@ -26,45 +29,20 @@ export function resetPhone(documents) {
   });
 }
 
+const storageOf = (name) =>
+  name === 'neon-sign-workshop'
+    ? phone.storage
+    : (phone.otherStorages[name] ??= createMemoryStorage());
+
 const asyncStorage = {
-  async getValues(database, keys) {
-    const values = await phone.storage.getMany(keys);
+  async getValues(name, keys) {
+    const values = await storageOf(name).getMany(keys);
     return keys.filter((key) => values[key] !== null).map((key) => ({ key, value: values[key] }));
   },
-  setValues: (database, entries) =>
-    phone.storage.setMany(Object.fromEntries(entries.map(({ key, value }) => [key, value]))),
-  getKeys: () => phone.storage.getAllKeys(),
-  clearStorage: () => phone.storage.clear(),
-};
-
-const within = (path) =>
-  [...phone.files.keys()].filter((other) => other === path || other.startsWith(`${path}/`));
-
-function fileAt(path) {
-  if (!phone.files.has(path)) throw nativeError('ENOENT', `no such file, open '${path}'`);
-  return phone.files.get(path);
-}
-
-const fileSystem = {
-  RNFSCachesDirectoryPath: CACHE,
-  addListener() {},
-  removeListeners() {},
-  exists: async (path) => within(path).length > 0,
-  mkdir: async (path) => void phone.files.set(path, {}),
-  async unlink(path) {
-    if (within(path).length === 0) throw new Error('File does not exist');
-    within(path).forEach((file) => phone.files.delete(file));
-  },
-  async appendFile(path, base64) {
-    fileAt(path.slice(0, path.lastIndexOf('/')));
-    if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
-    const before = phone.files.get(path)?.bytes ?? Buffer.alloc(0);
-    phone.files.set(path, { bytes: Buffer.concat([before, Buffer.from(base64, 'base64')]) });
-  },
-  stat: async (path) => ({ size: fileAt(path).realSize ?? fileAt(path).bytes.length }),
-  async readFile(path) {
-    return fileAt(path).bytes.toString('base64');
-  },
+  setValues: (name, entries) =>
+    storageOf(name).setMany(Object.fromEntries(entries.map(({ key, value }) => [key, value]))),
+  getKeys: (name) => storageOf(name).getAllKeys(),
+  clearStorage: (name) => storageOf(name).clear(),
 };
 
 const documentPicker = {
@@ -83,24 +61,31 @@ const documentPicker = {
     phone.files.set(path, phone.fileToPick);
     return [{ status: 'success', sourceUri: uri, localUri: encodeURI(`file://${path}`) }];
   },
+  // Android asks for the place first, and iOS as it writes.
+  saveDocument: async ({ sourceUris }) => ({ sourceUris, copy: true }),
+  async writeDocuments({ sourceUris: [url], copy }) {
+    if (!share({ url })) throw nativeError('OPERATION_CANCELED', 'user canceled');
+    return [{ uri: 'content://documents/8', name: 'backup', error: copy ? null : 'No access' }];
+  },
 };
 
-function share(url) {
-  const path = pathOf(url);
-  phone.shared.push({ path, bytes: fileAt(path).bytes });
+function share({ url, message }) {
+  if (phone.dismissesSheets) return false;
+  const path = url && pathOf(url);
+  phone.shared.push(url ? { path, bytes: phone.files.get(path).bytes } : { message });
   return true;
 }
 
 const iosShareSheet = {
-  showShareActionSheetWithOptions({ url }, onFailure, onDone) {
-    if (!phone.cancelsShareTarget) onDone(share(url), null);
+  showShareActionSheetWithOptions(content, onFailure, onDone) {
+    if (!phone.cancelsShareTarget) onDone(share(content), null);
   },
 };
 
 const androidShareSheet = {
   getConstants: () => ({}),
   isBase64File: async () => false,
-  open: async ({ url }) => ({ success: share(url), message: '' }),
+  open: async ({ url }) => ({ success: share({ url }), message: '' }),
 };
 
 /** Android's dialogs each set their own part of the value that they opened with. */
@@ -120,6 +105,7 @@ const ONLY_ON = {
   ios: { ActionSheetManager: iosShareSheet },
   android: {
     RNShare: androidShareSheet,
+    ShareModule: { share: async (content) => (share(content), { action: 'sharedAction' }) },
     RNCDatePicker: androidDialog('dateSetAction', (date, answer) =>
       date.setFullYear(answer.getFullYear(), answer.getMonth(), answer.getDate()),
     ),
@@ -135,7 +121,7 @@ export function installPhone() {
   resetPhone();
   Object.assign(NativeModules, ONLY_ON[Platform.OS], {
     RNAsyncStorage: asyncStorage,
-    RNFSManager: fileSystem,
+    RNFSManager: createFileSystem(phone),
     RNDocumentPicker: documentPicker,
   });
 }

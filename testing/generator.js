@@ -1,6 +1,8 @@
 import { DEFAULT_SETTINGS } from '../src/redux/rules/records/collections';
-import { createRepository } from '../src/redux/storage/repository';
-import { createMemoryStorage } from './memoryStorage';
+import { FORMAT_KEY, formatText } from '../src/redux/storage/documents';
+import { draftOfRecords } from '../src/redux/storage/drafts';
+import { PAGE_CHARACTERS } from '../src/redux/storage/pages';
+import { finish } from './steps';
 
 const words = (text) => text.split(',');
 const PLACES = words(
@@ -169,8 +171,7 @@ export function generateRecords({ projects, seed = 1, segments, entries }) {
 }
 
 /** The stored documents of a workshop, as the repository writes them. */
-export async function documentsOf(records, repositoryOptions) {
-  const storage = createMemoryStorage();
-  await createRepository(storage, repositoryOptions).replaceAll(records);
-  return storage.documents();
+export function documentsOf(records, { pageCharacters = PAGE_CHARACTERS } = {}) {
+  const draft = finish(draftOfRecords(records, pageCharacters));
+  return { ...draft.unwritten, [FORMAT_KEY]: formatText({ ...draft, revision: 1 }) };
 }

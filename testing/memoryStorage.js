@@ -1,7 +1,7 @@
-import { mapCollections } from '../src/redux/rules/records/collections';
 import { utf8Length } from '../src/redux/rules/format/text';
 import { readDocuments } from '../src/redux/storage/documents';
-import { list } from '../src/redux/storage/lookup';
+import { emptyDraft } from '../src/redux/storage/drafts';
+import { listsOf } from '../src/redux/storage/lookup';
 
 const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
 const ANDROID_KEYS_PER_CALL = 999;
@@ -59,9 +59,6 @@ export function createMemoryStorage(documents = {}) {
   return storage;
 }
 
-export const listsOf = (workshop) =>
-  mapCollections((name) => (workshop ? list(workshop, name) : []));
-
 /** The records that a launch would read from these documents. */
 export const recordsIn = async (documents) =>
-  listsOf((await readDocuments(createMemoryStorage(documents)))?.workshop);
+  listsOf(((await readDocuments(createMemoryStorage(documents))) ?? emptyDraft()).workshop);

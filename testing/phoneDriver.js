@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import App from '../App';
 import { phone, resetPhone } from './fakePhone';
 import { documentsOf } from './generator';
@@ -31,22 +31,33 @@ const hostsAbove = ({ parent }) =>
 const topOf = (node) =>
   hostsAbove(node).find(({ props }) => 'index' in props)?.props.style.top ?? NaN;
 
+async function start() {
+  AppState.addEventListener.mockClear();
+  render(<App />);
+  await app.wait();
+}
+
 /** The whole app, with real navigation and storage, driven by the names that a user sees. */
 export const app = {
   async launch(records) {
-    await app.launchOn(records && (await documentsOf(records)));
+    await app.launchOn(records && documentsOf(records));
   },
 
   async launchOn(documents, prepare) {
     resetPhone(documents);
     prepare?.();
-    render(<App />);
-    await app.wait();
+    await start();
   },
 
   async restart() {
     screen.unmount();
-    await app.launchOn(phone.storage.documents());
+    await start();
+  },
+
+  /** Goes to another app. */
+  async leave() {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('background')));
+    await app.wait();
   },
 
   /** Lets writes and animations finish. */

@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
+import { Platform } from 'react-native';
+import { copiesFolder } from '../src/hooks/backup/copiesFolder';
+import { phone } from './fakePhone';
 
 const read = (path) => readFileSync(path, 'utf8');
 const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
@@ -46,6 +49,20 @@ test('iOS asks for nothing, and neither the app nor a linked package collects or
     expect(privacy).toMatch(/<key>NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
     expect(privacy).not.toMatch(/<key>NSPrivacyTracking<\/key>\s*<true\/>/);
   }
+});
+
+test('safety copies are written where the system’s backups do not reach', async () => {
+  await copiesFolder.write('copy', ['{}']);
+  const folder = Platform.select({
+    ios: '/app data/Library/Application Support/safety-copies',
+    android: '/app data/no_backup/safety-copies',
+  });
+  expect([...phone.files.keys()]).toEqual([folder, `${folder}/copy`]);
+  expect(phone.files.get(folder).options).toEqual({ NSURLIsExcludedFromBackupKey: true });
+  expect(read('ios/NeonSignWorkshop/AppDelegate.swift')).toMatch(
+    /applicationSupportDirectory[^}]*isExcludedFromBackup = true/,
+  );
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
 });
 
 test.each(['Regular', 'Medium', 'SemiBold'])('Inter %s is linked on both platforms', (weight) => {

@@ -1,8 +1,10 @@
-import { buildBackup, openWorkshop } from '../src/redux/commands/workshop';
-import { createRepository } from '../src/redux/storage/repository';
+import { buildBackup, prepareImport, replaceWorkshop } from '../src/redux/commands/backup';
+import { openWorkshop } from '../src/redux/commands/workshop';
+import { listsOf } from '../src/redux/storage/lookup';
 import { createStore } from '../src/redux/store';
 import { documentsOf } from './generator';
-import { createMemoryStorage, listsOf, recordsIn } from './memoryStorage';
+import { createMemoryFolder } from './memoryFolder';
+import { createMemoryStorage, recordsIn } from './memoryStorage';
 
 export const SMALL_PAGES = { pageCharacters: 700 };
 export const NOW = '2027-01-05T12:00:00.000Z';
@@ -10,11 +12,15 @@ export const NOW = '2027-01-05T12:00:00.000Z';
 /** The real store and repository without screens, on pages small enough to split. */
 export async function launch(documents, { newId, ...options } = {}) {
   const storage = createMemoryStorage(documents);
-  const { dispatch, getState } = createStore({
-    repository: createRepository(storage, { ...SMALL_PAGES, ...options }),
-    newId: newId ?? (() => `new ${++app.idsMade}`),
-    clock: () => new Date(NOW),
-  });
+  const { dispatch, getState } = createStore(
+    {
+      openStorage: () => storage,
+      folder: createMemoryFolder(),
+      newId: newId ?? (() => `new ${++app.idsMade}`),
+      clock: () => new Date(NOW),
+    },
+    { ...SMALL_PAGES, ...options },
+  );
   const app = {
     ...{ storage, dispatch, getState, idsMade: 0 },
     shown: () => listsOf(getState().workshop),
@@ -25,6 +31,9 @@ export async function launch(documents, { newId, ...options } = {}) {
   return app;
 }
 
-export const launchWith = async (records) => launch(await documentsOf(records, SMALL_PAGES));
+export const launchWith = async (records) => launch(documentsOf(records, SMALL_PAGES));
+
+export const importText = (text) => async (dispatch) =>
+  dispatch(replaceWorkshop(await dispatch(prepareImport(text))));
 
 export const exported = async (app) => [...(await app.dispatch(buildBackup())).pieces].join('');

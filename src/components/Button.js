@@ -42,6 +42,8 @@ export function Button({ label, text = label, kind = 'secondary', icon, maxScale
   );
 }
 
+export const LinkButton = (props) => <Button kind="quiet" {...props} />;
+
 const Square = styled(Touchable)`
   width: ${touch};
   height: ${touch};

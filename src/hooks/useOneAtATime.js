@@ -1,22 +1,12 @@
 import { useRef } from 'react';
 
-/**
- * Wraps async handlers so that a tap is ignored while any of them is still running.
- * Its `release()` lets taps in again before the running one has ended.
- */
+/** Wraps async handlers so that a call is ignored while any of them is still running. */
 export function useOneAtATime() {
-  const running = useRef(null);
-  const oneAtATime =
-    (handler) =>
+  const isRunning = useRef(false);
+  return (handler) =>
     async (...args) => {
-      if (running.current) return;
-      const turn = (running.current = {});
-      try {
-        await handler(...args);
-      } finally {
-        if (running.current === turn) running.current = null;
-      }
+      if (isRunning.current) return;
+      isRunning.current = true;
+      await handler(...args).finally(() => (isRunning.current = false));
     };
-  oneAtATime.release = () => (running.current = null);
-  return oneAtATime;
 }

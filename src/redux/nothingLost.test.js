@@ -3,21 +3,19 @@ import frozenDocuments from '../../testing/fixtures/format-1/documents.json';
 import sample from '../../testing/fixtures/sample-backup.json';
 import { createRandom, documentsOf, generateRecords } from '../../testing/generator';
 import { recordsIn } from '../../testing/memoryStorage';
-import { finish } from '../../testing/steps';
-import { NOW, SMALL_PAGES, exported, launch } from '../../testing/storeDriver';
+import { backupOf } from '../../testing/records';
+import { NOW, SMALL_PAGES, exported, importText, launch } from '../../testing/storeDriver';
+import { buildRescueFile } from './commands/backup';
 import * as library from './commands/library';
 import * as projects from './commands/projects';
 import * as segments from './commands/segments';
 import * as service from './commands/service';
 import * as workshop from './commands/workshop';
-import { checkBackup } from './rules/backup/import';
 import { DEFAULT_SETTINGS, LIST_NAMES } from './rules/records/collections';
 import { isRefusal } from './rules/refusal';
 import { createSortedView } from './selectors/sortedView';
 
 const DISK_FULL = 'database or disk is full';
-
-const imported = (text) => finish(checkBackup(text));
 
 const newProject = (id, notes) =>
   projects.saveProject({ id, isNew: true, fields: { name: id, notes } });
@@ -47,8 +45,7 @@ const COMMANDS = {
     const after = pick('projects');
     return projects.undoStatusChange({ id: after.id, before: { status: 'archived' }, after });
   },
-  'repeat a project': (pick, random) =>
-    projects.repeatProject({ sourceId: pick('projects').id, id: random.id() }),
+  'repeat a project': (pick) => projects.repeatProject({ sourceId: pick('projects').id }),
   'delete a project': (pick) => projects.deleteProject(pick('projects')),
   'add a segment': (pick, random) =>
     segments.saveSegment({
@@ -97,19 +94,20 @@ const COMMANDS = {
   },
   'delete a service entry': (pick) => service.deleteServiceEntry(pick('serviceEntries')),
   'save settings': () => workshop.saveSettings({ pressureUnit: 'mbar' }),
-  'import a backup': () => workshop.replaceWorkshop(generateRecords({ projects: 1, segments: 2 })),
+  'import a backup': () =>
+    importText(JSON.stringify(backupOf(generateRecords({ projects: 1, segments: 2 })))),
   'delete all data': () => workshop.deleteAllData(),
 };
 
 let start;
 beforeAll(async () => {
-  start = await documentsOf(smallWorkshop(1), SMALL_PAGES);
+  start = documentsOf(smallWorkshop(1), SMALL_PAGES);
 });
 
 describe('format 1', () => {
   test('stored documents open with every record of their backup', async () => {
     const backup = JSON.parse(await exported(await launch(frozenDocuments)));
-    expect(backup).toEqual({ ...frozenBackup, exportedAt: NOW });
+    expect(backup).toEqual({ ...frozenBackup, schemaVersion: 2, exportedAt: NOW });
   });
 
   test.each([
@@ -117,9 +115,9 @@ describe('format 1', () => {
     ['sample', sample],
   ])('the %s backup imports and exports with the same records', async (name, backup) => {
     const app = await launch();
-    await app.dispatch(workshop.replaceWorkshop(imported(JSON.stringify(backup))));
+    await app.dispatch(importText(JSON.stringify(backup)));
     const text = await exported(await launch(app.storage.documents()));
-    expect(JSON.parse(text)).toEqual({ ...backup, exportedAt: NOW });
+    expect(JSON.parse(text)).toEqual({ ...backup, schemaVersion: 2, exportedAt: NOW });
   });
 });
 
@@ -172,7 +170,7 @@ async function runSequence(seed) {
 
   // The import refuses a dangling reference or a repeated id.
   const other = await launch();
-  await other.dispatch(workshop.replaceWorkshop(imported(await exported(app))));
+  await other.dispatch(importText(await exported(app)));
   const [original, restored] = [app.shown(), other.shown()];
   LIST_NAMES.forEach((name) => expect(restored[name]).toEqual(original[name]));
   expect(restored.settings[0]).toEqual(original.settings[0] ?? DEFAULT_SETTINGS);
@@ -193,26 +191,45 @@ test('1,000 random sequences keep totals, references, order and backups right', 
 test.each([
   ['a cut-off page', /damaged/, (values) => values.set('segments.1', '[{"id":')],
   ['a page of the wrong shape', /damaged/, (values) => values.set('segments.1', '[null]')],
+  ['an emptied page', /damaged/, (values) => values.set('serviceEntries', '[]')],
+  [
+    'a page that gained records',
+    /damaged/,
+    (values) => values.set('settings', values.get('settings').replace(/{.*}/, '$&,$&')),
+  ],
   ['a missing page', /missing/, (values) => values.delete('segments.1')],
   ['a missing format', /missing/, (values) => values.delete('format')],
   ['an uncounted page', /damaged/, (values) => values.set('tubes.99', values.get('tubes'))],
-  ['a newer version', /newer version/, (values) => values.set('format', '{"version":2}')],
+  ['a newer version', /newer version/, (values) => values.set('format', '{"version":3}')],
 ])('%s blocks saving and overwrites nothing', async (name, cause, damage) => {
   const values = new Map(Object.entries(start));
   damage(values);
   const documents = Object.fromEntries(values);
   const app = await launch(documents);
-  expect(app.getState()).toEqual({ workshop: null, readProblem: expect.stringMatching(cause) });
+  expect(app.getState()).toMatchObject({
+    workshop: null,
+    readProblem: expect.stringMatching(cause),
+  });
   await expect(app.dispatch(newProject('a'))).rejects.toThrow('Nothing can be saved');
-  const { pieces } = await app.dispatch(workshop.buildRescueFile());
+  const { pieces } = await app.dispatch(buildRescueFile());
   expect(JSON.parse(pieces.join('')).documents).toEqual(documents);
   expect(app.storage.documents()).toEqual(documents);
+});
+
+test('a stray key is no damage, and an import leaves it and this phone’s notes alone', async () => {
+  const others = { 'some.library': 'x', phone: `{"lastExportAt":"${NOW}"}` };
+  const app = await launch({ ...start, ...others });
+  expect(app.shown().projects).toHaveLength(2);
+  await app.dispatch(importText(JSON.stringify(sample)));
+  expect(app.storage.documents()).toMatchObject(others);
 });
 
 test('over the size limit, growth is refused and deleting still works', async () => {
   const app = await launch(start, { maxRecordBytes: 100 });
   await expect(app.dispatch(newProject('a'))).rejects.toThrow('64 MiB');
-  await expect(app.dispatch(workshop.replaceWorkshop(smallWorkshop(2)))).rejects.toThrow('64 MiB');
+  await expect(
+    app.dispatch(importText(JSON.stringify(backupOf(smallWorkshop(2))))),
+  ).rejects.toThrow('64 MiB');
   expect(app.storage.documents()).toEqual(start);
   await app.dispatch(projects.deleteProject(app.shown().projects[0]));
   expect(app.shown().projects).toHaveLength(1);

@@ -1,19 +1,26 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-// Freezing the top stops Redux Toolkit from walking and freezing every record.
-const shallowFrozen = (workshop) => ({ payload: Object.freeze(workshop) });
-
 const slice = createSlice({
   name: 'workshop',
-  initialState: { workshop: null, readProblem: null },
+  initialState: {
+    workshop: null,
+    readProblem: null,
+    phoneNotes: {},
+    copies: { list: [], hasFailed: false, flaw: null },
+  },
   reducers: {
     workshopStored: {
-      prepare: shallowFrozen,
-      reducer: (state, { payload }) => ({ workshop: payload, readProblem: null }),
+      // Freezing the top stops Redux Toolkit from walking and freezing every record.
+      prepare: (workshop, phoneNotes) => ({
+        payload: { workshop: Object.freeze(workshop), phoneNotes },
+      }),
+      reducer: (state, { payload }) => void Object.assign(state, payload, { readProblem: null }),
     },
-    readFailed: (state, { payload }) => ({ workshop: null, readProblem: payload }),
+    readFailed: (state, { payload }) =>
+      void Object.assign(state, { workshop: null, readProblem: payload }),
+    copiesChanged: (state, { payload }) => void Object.assign(state.copies, payload),
   },
 });
 
-export const { workshopStored, readFailed } = slice.actions;
+export const { workshopStored, readFailed, copiesChanged } = slice.actions;
 export const workshopReducer = slice.reducer;

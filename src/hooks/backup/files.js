@@ -1,39 +1,40 @@
-import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
-import { decode, encode } from 'js-base64';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import { checkFileSize, emptyFile, notUtf8 } from '../../redux/rules/backup/import';
-import { shareFile } from './shareFile';
+import { checkFileSize, emptyFile } from '../../redux/rules/backup/import';
+import { readText, sizeOf, writePieces } from './textFiles';
 
-// Text crosses as base64, because react-native-fs converts UTF-8 ten times more slowly.
+export { shareFile } from './shareFile';
 
 const EXPORTS = `${RNFS.CachesDirectoryPath}/exports`;
 const ANDROID_COPIED_NOTHING = 'No data was copied';
+
+const noneIfCancelled = (error) =>
+  error.code === errorCodes.OPERATION_CANCELED ? [] : Promise.reject(error);
 
 /** An export stays in the cache until the next, since the app it was shared with may still read it. */
 export async function forgetExports() {
   if (await RNFS.exists(EXPORTS)) await RNFS.unlink(EXPORTS);
 }
 
-/** Writes a file and returns a function that hands it to the user. */
+/** Resolves with what shareFile and saveToDevice take. Each of those says if the user went on. */
 export async function writeFile({ name, pieces }) {
   await forgetExports();
   await RNFS.mkdir(EXPORTS);
-  const path = `${EXPORTS}/${name}`;
-  for (const piece of pieces) await RNFS.appendFile(path, encode(piece), 'base64');
-  return () => shareFile(path);
+  await writePieces(`${EXPORTS}/${name}`, pieces);
+  return { name, url: encodeURI(`file://${EXPORTS}/${name}`) };
 }
 
-async function readText(path) {
-  checkFileSize(Number((await RNFS.stat(path)).size));
-  const base64 = await RNFS.readFile(path, 'base64');
-  const text = decode(base64);
-  // Bad bytes decode as U+FFFD, and unlike a real one do not encode back. A file cut off
-  // inside its last character is left for the parser to name.
-  const firstSuspect = text.indexOf('\ufffd');
-  if (firstSuspect >= 0 && firstSuspect < text.length - 1 && encode(text) !== base64) {
-    throw notUtf8();
-  }
-  return text;
+export async function saveToDevice({ name, url }) {
+  const options = { sourceUris: [url], fileName: name, mimeType: 'application/json', copy: true };
+  const [saved] = await saveDocuments(options).catch(noneIfCancelled);
+  if (saved?.error) throw new Error(saved.error);
+  return Boolean(saved);
 }
 
 async function readPicked({ uri, size }) {
@@ -48,6 +49,7 @@ async function readPicked({ uri, size }) {
   }
   const path = decodeURIComponent(copy.localUri.replace('file://', ''));
   try {
+    checkFileSize(await sizeOf(path));
     return await readText(path);
   } finally {
     // The copy has a folder to itself. Should this fail, the system clears the cache in time.
@@ -55,13 +57,8 @@ async function readPicked({ uri, size }) {
   }
 }
 
-/** Lets the user choose a file. Returns a function that reads its text, or null if they cancel. */
+/** Lets the user choose a file. Resolves with { name, readText }, or nothing if they cancel. */
 export async function pickFile() {
-  try {
-    const [file] = await pick({ type: [types.allFiles] });
-    return () => readPicked(file);
-  } catch (error) {
-    if (error.code === errorCodes.OPERATION_CANCELED) return null;
-    throw error;
-  }
+  const [file] = await pick({ type: [types.allFiles] }).catch(noneIfCancelled);
+  return file && { name: file.name, readText: () => readPicked(file) };
 }

@@ -1,4 +1,5 @@
 import { Share } from 'react-native';
 
-/** Resolves when the sheet is used or dismissed, but not when a chosen target is cancelled. */
-export const shareFile = (path) => Share.share({ url: `file://${path}` });
+/** Never answers if the user backs out of the app that they chose to share with. */
+export const shareFile = async ({ url }) =>
+  (await Share.share({ url })).action === Share.sharedAction;

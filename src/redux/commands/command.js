@@ -10,8 +10,8 @@ import { workshopStored } from '../workshopSlice';
 export function storageFirst(action, change) {
   async function thunk(dispatch, getState, services) {
     const result = await change(services);
-    const workshop = services.repository.snapshot();
-    if (workshop && workshop !== getState().workshop) dispatch(workshopStored(workshop));
+    const { snapshot, phoneNotes } = services.repository;
+    dispatch(workshopStored(snapshot().workshop, phoneNotes()));
     return result;
   }
   return Object.assign(thunk, { action });

@@ -1,7 +1,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { cachedByIdentity } from '../rules/cache';
-import { DEFAULT_SETTINGS, SETTINGS_KEY, mapCollections } from '../rules/records/collections';
-import { count, get } from '../storage/lookup';
+import { DEFAULT_SETTINGS, SETTINGS_KEY } from '../rules/records/collections';
+import { get, listsOf } from '../storage/lookup';
 
 /** Remembers only the last result. The default memoiser would keep one for every search typed. */
 export const createSelector = createSelectorCreator({
@@ -12,14 +12,15 @@ export const createSelector = createSelectorCreator({
 export const selectWorkshop = (state) => state.workshop;
 export const selectIsReady = (state) => state.workshop !== null;
 export const selectReadProblem = (state) => state.readProblem;
+export const selectPhoneNotes = (state) => state.phoneNotes;
+export const selectCopies = (state) => state.copies;
 
 export const selectRecord = (state, collection, key) => get(state.workshop, collection, key);
 
 export const selectSettings = (state) =>
   selectRecord(state, 'settings', SETTINGS_KEY) ?? DEFAULT_SETTINGS;
 
-export const selectRecordCounts = ({ workshop }) =>
-  workshop && mapCollections((name) => count(workshop, name));
+export const selectLists = ({ workshop }) => workshop && listsOf(workshop);
 
 /** A selector that counts a collection's matching records, recounting only pages that changed. */
 export function createCounter(collection, matches) {

@@ -1,24 +1,24 @@
+import { quoted } from '../rules/format/text';
 import { COLLECTION_NAMES, mapCollections } from '../rules/records/collections';
+import { FORMAT_VERSION } from '../rules/records/upgrade';
 import { STATUS_NAMES } from '../rules/records/vocabulary';
 import { refusal } from '../rules/refusal';
-import { quoted } from '../rules/format/text';
 
 export const FORMAT_KEY = 'format';
-const STORAGE_VERSION = 1;
+/** What belongs to this phone and not to the workshop. */
+export const PHONE_KEY = 'phone';
 
-// Older Android allows 999 keys in a call. Reads take fewer, to hold less text at once.
-export const KEYS_PER_WRITE = 899;
+// Few, to hold little text at once.
 const KEYS_PER_READ = 40;
 
 export const pageKey = (collection, number) =>
   number === 0 ? collection : `${collection}.${number}`;
 
-export const formatText = (workshop, recordBytes) =>
-  JSON.stringify({
-    version: STORAGE_VERSION,
-    pages: mapCollections((name) => workshop[name].length),
-    recordBytes,
-  });
+const PAGE_KEY = new RegExp(`^(${COLLECTION_NAMES.join('|')})(\\.[1-9]\\d*)?$`);
+export const isPageKey = (key) => PAGE_KEY.test(key);
+
+export const formatText = ({ sizes, recordBytes, revision }) =>
+  JSON.stringify({ version: FORMAT_VERSION, pages: sizes, recordBytes, revision });
 
 const isText = (value) => typeof value === 'string';
 
@@ -35,30 +35,38 @@ const HAS_SHAPE = {
 
 const damaged = (key) => refusal(`The stored document ${quoted(key)} is damaged.`);
 
-/** `isSound` may throw on a value of the wrong kind; that is damage too. */
-function parseDocument(key, text, isSound) {
-  if (text == null) throw refusal(`The stored document ${quoted(key)} is missing.`);
+/** Undefined unless the text is sound. `isSound` may throw on a value of the wrong kind. */
+function parsed(text, isSound) {
   try {
     const value = JSON.parse(text);
-    if (isSound(value)) return value;
+    return isSound(value) ? value : undefined;
   } catch {
-    throw damaged(key);
+    return undefined;
   }
-  throw damaged(key);
 }
 
+function parseDocument(key, text, isSound) {
+  if (text == null) throw refusal(`The stored document ${quoted(key)} is missing.`);
+  const value = parsed(text, isSound);
+  if (!value) throw damaged(key);
+  return value;
+}
+
+// Format 1 has each collection's number of pages, where later ones have each page's length.
+const pageCount = ({ version, pages }, name) => (version === 1 ? pages[name] : pages[name].length);
+
 function parseFormat(text, keyCount) {
-  const isPageCount = (count) => Number.isInteger(count) && count >= 1 && count < keyCount;
+  const isUpTo = (most, count) => Number.isInteger(count) && count >= 1 && count <= most;
   const format = parseDocument(
     FORMAT_KEY,
     text,
-    ({ version, pages, recordBytes }) =>
-      version > STORAGE_VERSION ||
-      (version === STORAGE_VERSION &&
-        recordBytes >= 0 &&
-        COLLECTION_NAMES.every((name) => isPageCount(pages[name]))),
+    (read) =>
+      read.version > FORMAT_VERSION ||
+      (isUpTo(FORMAT_VERSION, read.version) &&
+        read.recordBytes >= 0 &&
+        COLLECTION_NAMES.every((name) => isUpTo(keyCount, pageCount(read, name)))),
   );
-  if (format.version > STORAGE_VERSION) {
+  if (format.version > FORMAT_VERSION) {
     throw refusal(
       'These records were saved by a newer version of the app. Update the app to open them.',
     );
@@ -66,15 +74,16 @@ function parseFormat(text, keyCount) {
   return format;
 }
 
-/** What is stored: the pages, their sizes in characters and their size in a backup. Null if nothing. */
+/** The stored pages, their sizes in characters, and what `format` says of them. Null if nothing. */
 export async function readDocuments(storage) {
-  const keys = await storage.getAllKeys();
+  const keys = (await storage.getAllKeys()).filter((key) => key === FORMAT_KEY || isPageKey(key));
   if (keys.length === 0) return null;
-  const { pages, recordBytes } = parseFormat(await storage.getItem(FORMAT_KEY), keys.length);
+  const format = parseFormat(await storage.getItem(FORMAT_KEY), keys.length);
+  const { version, pages, recordBytes, revision = 0 } = format;
 
   const owners = new Map();
   for (const name of COLLECTION_NAMES) {
-    for (let number = 0; number < pages[name]; number++) owners.set(pageKey(name, number), name);
+    for (let n = 0; n < pageCount(format, name); n++) owners.set(pageKey(name, n), name);
   }
   const surplusKeys = keys.filter((key) => key !== FORMAT_KEY && !owners.has(key));
   const unread = [...owners.keys(), ...surplusKeys];
@@ -85,21 +94,27 @@ export async function readDocuments(storage) {
     const batch = unread.splice(0, KEYS_PER_READ);
     const texts = await storage.getMany(batch);
     for (const key of batch) {
-      const name = owners.get(key);
+      const [name, text] = [owners.get(key), texts[key]];
       if (name) {
-        const isSound = (page) => Array.isArray(page) && page.every(HAS_SHAPE[name]);
-        workshop[name].push(parseDocument(key, texts[key], isSound));
-        sizes[name].push(texts[key].length);
-      } else if (texts[key] !== '[]') {
-        // Records on a page that the counts leave out would vanish unnoticed.
+        const isSound = (page) =>
+          (version === 1 || text.length === pages[name][sizes[name].length]) &&
+          page.every(HAS_SHAPE[name]);
+        workshop[name].push(parseDocument(key, text, isSound));
+        sizes[name].push(text.length);
+      } else if (text !== '[]') {
+        // Records on a page that `format` leaves out would vanish unnoticed.
         throw damaged(FORMAT_KEY);
       }
     }
   }
-  return { workshop, sizes, recordBytes };
+  return { workshop, sizes, recordBytes, revision, version };
 }
 
-/** Every key that can still be read, as it is stored, for repair by hand. */
+/** Nothing here is worth a recovery screen. */
+export const readPhoneNotes = async (storage) =>
+  parsed(await storage.getItem(PHONE_KEY), (notes) => notes.constructor === Object) ?? {};
+
+/** The text of a file with every key that can still be read, as stored. Null if there is none. */
 export async function readWhatIsLeft(storage) {
   const rescued = { documents: {}, unreadableKeys: [] };
   for (const key of await storage.getAllKeys()) {
@@ -109,5 +124,5 @@ export async function readWhatIsLeft(storage) {
       rescued.unreadableKeys.push(key);
     }
   }
-  return rescued;
+  return Object.keys(rescued.documents).length > 0 ? JSON.stringify(rescued, null, 1) : null;
 }

@@ -1,5 +1,6 @@
 import { cachedByIdentity } from '../rules/cache';
-import { COLLECTIONS } from '../rules/records/collections';
+import { COLLECTIONS, mapCollections } from '../rules/records/collections';
+import { groupBy } from '../rules/records/grouping';
 
 // A workshop holds each collection as an array of pages, and a page is never changed in place.
 // So an index is built for a page when it is first needed, and outlives every save to other pages.
@@ -18,18 +19,6 @@ const keyIndexer = (collection) =>
     for (let slot = 0; slot < page.length; slot++) slots.set(keyOf(page[slot]), slot);
     return slots;
   });
-
-export function groupBy(records, field) {
-  const groups = new Map();
-  for (let i = 0; i < records.length; i++) {
-    const value = records[i][field];
-    if (value == null) continue;
-    const group = groups.get(value);
-    if (group) group.push(records[i]);
-    else groups.set(value, [records[i]]);
-  }
-  return groups;
-}
 
 export const flatten = (pages) => [].concat(...pages);
 
@@ -56,5 +45,7 @@ export function where(workshop, collection, field, value) {
   return flatten(workshop[collection].map((page) => groupsOf(page).get(value) ?? []));
 }
 
-export const count = (workshop, collection) =>
-  workshop[collection].reduce((sum, page) => sum + page.length, 0);
+export const listsOf = (workshop) => mapCollections((name) => list(workshop, name));
+
+export const countsOf = (workshop) =>
+  mapCollections((name) => workshop[name].reduce((sum, page) => sum + page.length, 0));

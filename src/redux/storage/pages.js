@@ -3,24 +3,22 @@ export const PAGE_CHARACTERS = 150_000;
 /** A page with its JSON text. */
 const documentOf = (records) => ({ records, text: JSON.stringify(records) });
 
-/** Fills pages in order, each up to `pageCharacters`. There is always at least one. */
-export function packPages(records, pageCharacters) {
-  const documents = [];
+/** Fills pages in order, each up to `pageCharacters`. */
+export function* packPages(records, pageCharacters) {
   let start = 0;
   let texts = [];
   let characters = 1;
-  const closePage = (end) => {
-    documents.push({ records: records.slice(start, end), text: `[${texts.join(',')}]` });
-    [start, texts, characters] = [end, [], 1];
-  };
-  records.forEach((record, i) => {
-    const text = JSON.stringify(record);
-    if (texts.length > 0 && characters + text.length + 1 > pageCharacters) closePage(i);
+  const pageUpTo = (end) => ({ records: records.slice(start, end), text: `[${texts.join(',')}]` });
+  for (let i = 0; i < records.length; i++) {
+    const text = JSON.stringify(records[i]);
+    if (texts.length > 0 && characters + text.length + 1 > pageCharacters) {
+      yield pageUpTo(i);
+      [start, texts, characters] = [i, [], 1];
+    }
     texts.push(text);
     characters += text.length + 1;
-  });
-  closePage(records.length);
-  return documents;
+  }
+  if (texts.length > 0) yield pageUpTo(records.length);
 }
 
 /**
@@ -59,6 +57,6 @@ export function rewritePages({ pages, sizes }, { edits, added }, pageCharacters)
     overflow.push(...rest);
   }
   overflow.forEach(place);
-  if (added.length > 0) packPages(added, pageCharacters).forEach(place);
+  [...packPages(added, pageCharacters)].forEach(place);
   return rewritten;
 }

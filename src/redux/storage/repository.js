@@ -1,115 +1,118 @@
-import { COLLECTION_NAMES, mapCollections } from '../rules/records/collections';
+import { COLLECTIONS, mapCollections } from '../rules/records/collections';
 import { RECORDS_MAX_BYTES } from '../rules/records/limits';
+import { FORMAT_VERSION, upgradeRecords } from '../rules/records/upgrade';
 import { refusal, throwStorageFailure } from '../rules/refusal';
-import { totalsOf } from '../rules/trade/segments';
-import { utf8Length } from '../rules/format/text';
 import {
   FORMAT_KEY,
-  KEYS_PER_WRITE,
+  PHONE_KEY,
   formatText,
-  pageKey,
+  isPageKey,
   readDocuments,
+  readPhoneNotes,
   readWhatIsLeft,
 } from './documents';
-import { groupBy, locate } from './lookup';
-import { PAGE_CHARACTERS, packPages, rewritePages } from './pages';
+import { draftOfRecords, draftWithChanges, emptyDraft } from './drafts';
+import { inSlices } from './inSlices';
+import { listsOf } from './lookup';
+import { PAGE_CHARACTERS } from './pages';
+import { createQueue } from './queue';
 import { beginTransaction } from './transaction';
 
-const nothingStored = () => ({
-  workshop: mapCollections(() => []),
-  sizes: mapCollections(() => []),
-  recordBytes: 0,
-});
+// Older Android allows 999 keys in a call.
+const KEYS_PER_WRITE = 898;
 
-/** A record's share of a backup file, with its comma. */
-const bytesOf = (record) => (record ? utf8Length(JSON.stringify(record)) + 1 : 0);
-
-function withTotals({ projects, segments }) {
-  const segmentsOf = groupBy(segments, 'projectId');
-  return projects.map((project) => ({ ...project, ...totalsOf(segmentsOf.get(project.id) ?? []) }));
-}
+// A browser's quota error has no message.
+const isDiskFull = (error) => /full|space|quota|^$/i.test(error.message);
 
 /** The one way to the stored records. Calls take turns, and each changes everything or nothing. */
 export function createRepository(
-  storage,
+  { database, copies, clock },
   { pageCharacters = PAGE_CHARACTERS, maxRecordBytes = RECORDS_MAX_BYTES } = {},
 ) {
-  // Null until the documents have been read whole; ordinary writes wait for that.
+  const queued = createQueue();
+  // A draft, with the `revision` of the last write. Null until the documents have been read whole.
   let saved = null;
-  let lastInQueue = Promise.resolve();
+  let phoneNotes = {};
 
-  const queued =
-    (job) =>
-    (...args) => {
-      const turn = lastInQueue.then(() => job(...args));
-      lastInQueue = turn.then(
-        () => {},
-        () => {},
-      );
-      return turn;
-    };
+  async function store(entries) {
+    try {
+      await database.storage.setMany(entries);
+    } catch (error) {
+      if (!isDiskFull(error) || !(await copies.makeRoom())) throw error;
+      await store(entries);
+    }
+  }
 
-  /** Lays rewritten pages over `base` and stores them, with `entries`, in one call. */
-  async function write(base, rewritten, recordBytes, entries = {}) {
-    if (recordBytes > maxRecordBytes && recordBytes > base.recordBytes) {
+  async function write({ unwritten, ...draft }, put = store) {
+    // From the clock, so that a new database does not repeat the revisions of a lost one.
+    const next = { ...draft, revision: Math.max((saved?.revision ?? 0) + 1, clock().getTime()) };
+    await put({ ...unwritten, [FORMAT_KEY]: formatText(next) }).catch(throwStorageFailure);
+    saved = next;
+  }
+
+  async function commit(changes) {
+    const draft = draftWithChanges(saved, changes, pageCharacters);
+    if (draft.recordBytes > Math.max(maxRecordBytes, saved.recordBytes)) {
       throw refusal(
         'The workshop would pass 64 MiB, the most that a backup can restore. Export a backup, then delete old records.',
       );
     }
-    const workshop = { ...base.workshop };
-    const sizes = { ...base.sizes };
-    for (const name of COLLECTION_NAMES) {
-      // Every collection has its own key from the first write on.
-      if (workshop[name].length === 0 && !rewritten[name].has(0)) {
-        rewritten[name].set(0, { records: [], text: '[]' });
-      }
-      if (rewritten[name].size === 0) continue;
-      workshop[name] = [...workshop[name]];
-      sizes[name] = [...sizes[name]];
-      for (const [number, { records, text }] of rewritten[name]) {
-        workshop[name][number] = records;
-        sizes[name][number] = text.length;
-        entries[pageKey(name, number)] = text;
-      }
+    const notes = { ...phoneNotes };
+    if (!notes.unexportedSince) {
+      notes.unexportedSince = clock().toISOString();
+      draft.unwritten[PHONE_KEY] = JSON.stringify(notes);
     }
-    entries[FORMAT_KEY] = formatText(workshop, recordBytes);
-    if (Object.keys(entries).length > KEYS_PER_WRITE) {
-      throw refusal(
-        'This is too much to write in one step. Export a backup, delete all data, then import.',
-      );
-    }
-    await storage.setMany(entries).catch(throwStorageFailure);
-    saved = { workshop, sizes, recordBytes };
+    await write(draft);
+    phoneNotes = notes;
   }
 
-  async function commit(changes) {
-    const { workshop, sizes } = saved;
-    let { recordBytes } = saved;
-    const rewritten = mapCollections((name) => {
-      const edits = new Map();
-      const added = [];
-      for (const [key, record] of changes[name]) {
-        const place = locate(workshop, name, key);
-        recordBytes += bytesOf(record) - bytesOf(place && workshop[name][place.page][place.slot]);
-        if (place)
-          edits.set(place.page, (edits.get(place.page) ?? new Map()).set(place.slot, record));
-        else if (record) added.push(record);
-      }
-      const collection = { pages: workshop[name], sizes: sizes[name] };
-      return rewritePages(collection, { edits, added }, pageCharacters);
-    });
-    if (COLLECTION_NAMES.some((name) => rewritten[name].size > 0)) {
-      await write(saved, rewritten, recordBytes);
+  /** If the copy or the write fails, the upgraded pages go with the next save. */
+  async function upgrade(stored) {
+    const before = listsOf(stored.workshop);
+    const after = await inSlices(upgradeRecords(before, stored.version));
+    const changes = mapCollections((name) =>
+      after[name]
+        .filter((record, i) => record !== before[name][i])
+        .map((record) => [COLLECTIONS[name].keyOf(record), record]),
+    );
+    saved = { ...draftWithChanges(stored, changes, pageCharacters), revision: stored.revision };
+    if (await copies.take(stored, 'upgrade')) await write(saved).catch(() => {});
+  }
+
+  /** setMany cannot delete, so each old page that the entries do not cover is emptied. */
+  async function overOldPages(entries) {
+    const keys = (await database.storage.getAllKeys()).filter(isPageKey);
+    return { ...Object.fromEntries(keys.map((key) => [key, '[]'])), ...entries };
+  }
+
+  const storeInstead = async (entries) => store(await overOldPages(entries));
+
+  /** A database whose remains cannot be kept as a file is left as it is, and set aside. */
+  async function storeOverDamage(entries) {
+    try {
+      const readable = await readWhatIsLeft(database.storage);
+      if (readable) await copies.keepReadable(readable);
+      await storeInstead(entries);
+    } catch {
+      await database.moveOn(entries);
     }
   }
 
   return {
-    /** Every collection as last saved, as arrays of pages; null while they cannot be read. */
-    snapshot: () => saved?.workshop ?? null,
+    /** { workshop, revision } as last saved; null while the records cannot be read. */
+    snapshot: () => saved,
+    phoneNotes: () => phoneNotes,
 
     open: queued(async () => {
       saved = null;
-      saved = (await readDocuments(storage)) ?? nothingStored();
+      await database.find();
+      const stored = await readDocuments(database.storage);
+      phoneNotes = await readPhoneNotes(database.storage);
+      if (!stored && (await copies.list()).length > 0) {
+        throw refusal('The database is empty, though this phone has held records.');
+      }
+      if (stored?.version < FORMAT_VERSION) await upgrade(stored);
+      else saved = stored ?? emptyDraft();
     }),
 
     /** Runs `command` with { list, get, where, save, delete } and writes its changes as one. */
@@ -117,29 +120,47 @@ export function createRepository(
       if (!saved) throw refusal('Nothing can be saved until the stored records can be read.');
       const transaction = beginTransaction(saved.workshop);
       const result = command(transaction.records);
-      await commit(transaction.finish());
+      const changes = transaction.finish();
+      if (Object.values(changes).some(({ size }) => size > 0)) await commit(changes);
       return result;
     }),
 
-    replaceAll: queued(async (records) => {
-      // setMany cannot delete, so every key that the new pages do not cover is emptied.
-      const keys = await storage.getAllKeys().catch(throwStorageFailure);
-      const emptied = Object.fromEntries(keys.map((key) => [key, '[]']));
-      let recordBytes = 0;
-      const packed = mapCollections((name) => {
-        const all = name === 'projects' ? withTotals(records) : records[name];
-        const documents = packPages(all, pageCharacters);
-        if (all.length > 0) documents.forEach(({ text }) => (recordBytes += utf8Length(text) - 1));
-        return new Map(documents.entries());
-      });
-      await write(nothingStored(), packed, recordBytes, emptied);
+    notePhone: queued(async (changed) => {
+      const notes = { ...phoneNotes, ...changed };
+      await store({ [PHONE_KEY]: JSON.stringify(notes) }).catch(throwStorageFailure);
+      phoneNotes = notes;
     }),
 
+    /** A draft for replaceAll. Any refusal comes here, before the user is asked. */
+    async draftReplacement(records) {
+      const draft = await inSlices(draftOfRecords(records, pageCharacters));
+      if (draft.recordBytes > maxRecordBytes) {
+        throw refusal('These records would pass 64 MiB, the most that a backup can restore.');
+      }
+      if (saved && Object.keys(await overOldPages(draft.unwritten)).length > KEYS_PER_WRITE) {
+        throw refusal(
+          'This is too much to write in one step. Export a backup, delete all data, then import.',
+        );
+      }
+      return draft;
+    },
+
+    replaceAll: queued((draft) => write(draft, saved ? storeInstead : storeOverDamage)),
+
+    /** The copies go first, since an empty database beside one is not a fresh install. */
     clear: queued(async () => {
-      await storage.clear().catch(throwStorageFailure);
-      saved = nothingStored();
+      await copies.deleteAll().catch(throwStorageFailure);
+      await database.storage
+        .clear()
+        .catch((error) => (saved ? Promise.reject(error) : database.moveOn({})))
+        .catch(throwStorageFailure);
+      [saved, phoneNotes] = [emptyDraft(), {}];
+      await database.clearThoseSetAside();
     }),
 
-    rescue: queued(() => readWhatIsLeft(storage)),
+    /** Waits its turn, so that it never copies records that are being deleted. */
+    settled: queued(() => saved),
+
+    rescue: queued(() => readWhatIsLeft(database.storage).catch(() => null)),
   };
 }

@@ -10,11 +10,12 @@ import { HardwareLinkScreen } from '../projects/HardwareLinkScreen';
 import { HardwareListScreen } from '../hardware/HardwareListScreen';
 import { ProjectDetailScreen } from '../projects/detail/ProjectDetailScreen';
 import { ProjectFormScreen } from '../projects/form/ProjectFormScreen';
-import { ProjectListScreen } from '../projects/ProjectListScreen';
+import { ProjectListScreen } from '../projects/list/ProjectListScreen';
 import { ReorderScreen } from '../projects/segments/ReorderScreen';
 import { SegmentFormScreen } from '../projects/segments/SegmentFormScreen';
 import { ServiceFormScreen } from '../service/ServiceFormScreen';
 import { ServiceLogScreen } from '../service/ServiceLogScreen';
+import { SafetyCopiesScreen } from '../settings/SafetyCopiesScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { TubeDetailScreen } from '../tubes/TubeDetailScreen';
 import { TubeFormScreen } from '../tubes/TubeFormScreen';
@@ -70,6 +71,7 @@ const STACKED = {
   HardwareForm: HardwareFormScreen,
   HardwareLink: HardwareLinkScreen,
   ServiceForm: ServiceFormScreen,
+  SafetyCopies: SafetyCopiesScreen,
   Picker: PickerScreen,
   Reorder: ReorderScreen,
 };

@@ -23,6 +23,7 @@ const config = {
     HardwareDetail: 'hardware/item',
     HardwareForm: 'hardware/edit',
     ServiceForm: 'service/entry',
+    SafetyCopies: 'settings/copies',
     Picker: 'choose',
   },
 };

@@ -1,11 +1,13 @@
+import { Button } from '../../components/Button';
+import { BackupActions } from './BackupActions';
 import { TroubleScreen } from './TroubleScreen';
 
 export const CrashScreen = ({ resetErrorBoundary }) => (
   <TroubleScreen
     title="This screen could not be shown"
     message="Your saved records have not been changed."
-    label="Back to projects"
-    onPress={resetErrorBoundary}
-    onReplaced={resetErrorBoundary}
-  />
+  >
+    <Button kind="primary" label="Back to projects" onPress={resetErrorBoundary} />
+    <BackupActions onReplaced={resetErrorBoundary} />
+  </TroubleScreen>
 );

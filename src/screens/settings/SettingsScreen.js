@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
 import { Scroll } from '../../components/Screen';
 import { SectionHead } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -6,12 +7,15 @@ import { RadioField } from '../../components/fields/RadioField';
 import { Padded } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
 import { saveSettings } from '../../redux/commands/workshop';
+import { formatInstant } from '../../redux/rules/format/dates';
 import { LENGTH_UNITS, PRESSURE_UNITS } from '../../redux/rules/records/vocabulary';
-import { selectSettings } from '../../redux/selectors/workshop';
+import { selectPhoneNotes, selectSettings } from '../../redux/selectors/workshop';
 import { DrawerScreen } from '../shared/frames';
 import { BackupActions } from './BackupActions';
+import { CopyTrouble } from './CopyTrouble';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
+  const { lastExportAt } = useSelector(selectPhoneNotes);
   const settings = useSelector(selectSettings);
   const run = useCommand();
   const bind = (name) => ({
@@ -33,10 +37,14 @@ export function SettingsScreen() {
         </Padded>
         <SectionHead title="Your records" />
         <Padded $gap="l">
-          <Text>
-            Records live only on this phone. Export is the backup: keep a copy somewhere else.
+          <CopyTrouble />
+          <Text>Only an export covers a lost phone. Keep one somewhere else.</Text>
+          <Text variant="small" tone="muted">
+            {lastExportAt ? `Last export: ${formatInstant(lastExportAt)}` : 'No export yet'}
           </Text>
-          <BackupActions exportKind="primary" />
+          <BackupActions exportKind="primary">
+            <Button label="Safety copies" onPress={() => navigation.navigate('SafetyCopies')} />
+          </BackupActions>
         </Padded>
       </Scroll>
     </DrawerScreen>

@@ -6,7 +6,7 @@ import { phone } from '../../../testing/fakePhone';
 import { app } from '../../../testing/phoneDriver';
 import { aProject, backupOf, recordsOf } from '../../../testing/records';
 
-const undated = ({ exportedAt, ...contents }) => contents;
+const undated = ({ schemaVersion, exportedAt, ...contents }) => contents;
 
 async function openSettings() {
   await app.launch(recordsOf({ projects: [aProject('Arrow')] }));
@@ -37,8 +37,13 @@ test.each(
   [
     [/is empty/, ''],
     [/not a Neon Sign Workshop backup/, '{"songs":[]}'],
-    [/newer version/, changed({ schemaVersion: 2 })],
+    [/newer version/, changed({ schemaVersion: 3 })],
     [/not UTF-8/, Buffer.from(changed(), 'latin1')],
+    [/not UTF-8/, Buffer.from(`\ufeff${changed()}`, 'utf16le')],
+    [/not a Neon Sign Workshop backup/, Buffer.from('ffd8ffe000104a464946', 'hex')],
+    [/not a Neon Sign Workshop backup/, Buffer.from('%PDF-1.7\n%âãÏÓ\n1 0 obj', 'latin1')],
+    [/nested more than 16 levels/, `{"a":"\\\\","b":${'['.repeat(16)}`],
+    [/cut off/, `{"a":"\\"${'['.repeat(16)}"`],
     [/over 64 MiB/, '{}', { reportedSize: null, realSize: 2 ** 26 + 1 }],
     [
       /Tube 2, “Ruby Red”: it repeats the id/,
@@ -50,9 +55,10 @@ test.each(
 )('an import is refused: $cause', async ({ cause, contents, details }) => {
   await app.launchOn(documents);
   await app.open('Settings');
+  const before = phone.storage.documents();
   await app.importFile(contents, details);
   await app.see(cause);
-  expect(phone.storage.documents()).toEqual(documents);
+  expect(phone.storage.documents()).toEqual(before);
 });
 
 test('a cancelled import shows no error and changes nothing', async () => {
@@ -69,6 +75,7 @@ test('an export to a full disk says so, and the next one is shared', async () =>
   phone.isDiskFull = true;
   await app.tap('Export backup');
   await app.see('Nothing was exported');
+  expect(globalThis.takeLogged()).toEqual([expect.stringContaining('ENOSPC')]);
   await app.tap('Close');
   phone.isDiskFull = false;
   const { name, text } = await app.exportFile();
@@ -78,15 +85,13 @@ test('an export to a full disk says so, and the next one is shared', async () =>
 
 test.each([
   ['Export backup', ['Export backup']],
-  ['Export first', ['Import backup', 'Export first']],
+  ['Export first', ['Import backup', 'Export first', 'Cancel']],
 ])('backing out of a share target after %s leaves the buttons working', async (name, taps) => {
   await openSettings();
   phone.fileToPick = { bytes: Buffer.from(JSON.stringify(sample)) };
   phone.cancelsShareTarget = true;
   await app.tapEach(...taps);
   await app.wait(2000);
-  // Android answers, and so comes back to the question.
-  if (app.texts('Replace everything').length > 0) await app.tap('Cancel');
   phone.cancelsShareTarget = false;
   phone.shared = [];
   expect(JSON.parse((await app.exportFile()).text).projects).toMatchObject([{ name: 'Arrow' }]);
@@ -120,5 +125,46 @@ test('Delete all data leaves no record, export or search behind', async () => {
   await app.tapEach('Delete all data', 'Delete everything', 'Open menu', 'Projects');
   await app.see('No active jobs yet');
   expect(phone.storage.documents()).toEqual({});
-  expect([...phone.files.keys()]).toEqual([]);
+  expect([...phone.files.values()].filter(({ bytes }) => bytes)).toEqual([]);
+});
+
+test('the question shows how old the file is, what is newer, and any change of units', async () => {
+  const projects = [aProject('Arrow'), aProject('Dart', { updatedAt: '2027-01-05T12:00:00.000Z' })];
+  await app.launch(recordsOf({ projects }));
+  await app.tapEach('Open menu', 'Settings', 'mbar');
+  await app.importFile(JSON.stringify(sample));
+  await app.see(
+    /^“backup” was made on Jan 4, 2027, 11:20\sAM\.\s+1 project here was changed after/,
+  );
+  await app.see(/The pressure unit changes from mbar to torr\.$/);
+});
+
+test.each(['Export backup', 'Save to device'])(
+  '%s counts only if it goes through',
+  async (label) => {
+    await openSettings();
+    phone.dismissesSheets = true;
+    await app.tap(label);
+    await app.see('No export yet');
+    phone.dismissesSheets = false;
+    expect(JSON.parse((await app.exportFile(label)).text).projects).toMatchObject([
+      { name: 'Arrow' },
+    ]);
+    await app.see(/^Last export: Jan 6, 2027/);
+  },
+);
+
+test('a change that no export holds is mentioned after 30 days, and can be put off', async () => {
+  const isRemindedAfter = async (days) => {
+    await app.wait(days * 86_400_000);
+    return app.texts(/are in no export/).length > 0;
+  };
+  await app.openArrow();
+  await app.tapEach('Archive', 'Back');
+  expect([await isRemindedAfter(30), await isRemindedAfter(1)]).toEqual([false, true]);
+  await app.tap('Put off for 30 days');
+  await app.restart();
+  expect([await isRemindedAfter(30), await isRemindedAfter(1)]).toEqual([false, true]);
+  await app.exportFile('Export');
+  expect(await isRemindedAfter(90)).toBe(false);
 });

@@ -2,8 +2,7 @@ import sample from '../../../../testing/fixtures/sample-backup.json';
 import { createRandom, generateRecords } from '../../../../testing/generator';
 import { backupOf } from '../../../../testing/records';
 import { finish } from '../../../../testing/steps';
-import { exported, launch } from '../../../../testing/storeDriver';
-import { replaceWorkshop } from '../../commands/workshop';
+import { exported, importText, launch } from '../../../../testing/storeDriver';
 import { createProjectDetailSelector } from '../../selectors/projectDetail';
 import { checkBackup } from './import';
 import { isRefusal } from '../refusal';
@@ -53,7 +52,8 @@ function withTextChanged(backup, { oneOf, between }) {
 /** What a file says: without the time of export and the totals, and with instants as numbers. */
 const meaningOf = (text) =>
   JSON.parse(text, (key, value) => {
-    if (['exportedAt', 'totalLengthFt', 'sectionCount'].includes(key)) return undefined;
+    if (['schemaVersion', 'exportedAt', 'totalLengthFt', 'sectionCount'].includes(key))
+      return undefined;
     if (['createdAt', 'updatedAt', 'performedAt'].includes(key)) return Date.parse(value);
     return value === 0 ? 0 : value;
   });
@@ -61,7 +61,7 @@ const meaningOf = (text) =>
 async function outcomeOf(text) {
   let records;
   try {
-    records = finish(checkBackup(text));
+    ({ records } = finish(checkBackup(text)));
   } catch (error) {
     if (!isRefusal(error)) throw error;
     // The cause names the file or a record, in words.
@@ -70,7 +70,7 @@ async function outcomeOf(text) {
     return 'refused';
   }
   const app = await launch();
-  await app.dispatch(replaceWorkshop(records));
+  await app.dispatch(importText(text));
   const restarted = await launch(app.storage.documents());
   const again = await exported(restarted);
   expect(meaningOf(again)).toEqual(meaningOf(text));

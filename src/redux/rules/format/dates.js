@@ -2,6 +2,7 @@ const DAY = /^(\d{4})-(\d{2})-(\d{2})$/;
 const INSTANT =
   /^(\d{4}-\d{2}-\d{2})[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):?[0-5]\d)$/;
 const FIRST_YEAR = 1900;
+export const DAY_MS = 86_400_000;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 const partsOf = (day) => day.split('-').map(Number);
@@ -19,6 +20,8 @@ export function noonOf(day) {
   const [year, month, date] = partsOf(day);
   return new Date(year, month - 1, date, 12);
 }
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export function isDay(text) {
   if (!DAY.test(text)) return false;

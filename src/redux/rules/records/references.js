@@ -1,3 +1,4 @@
+import { transformersOf } from '../trade/transformers';
 import { COLLECTIONS } from './collections';
 
 // What deleting a record does to those that refer to it. Any other outcome is a function from
@@ -29,7 +30,10 @@ export function referenceProblem(collection, record, find) {
   if (collection === 'projects' && record.sourceProjectId === record.id) {
     return 'it is a repeat of itself';
   }
-  const { projectId, segmentId } = record;
+  const { projectId, segmentId, transformerNumber } = record;
+  if (transformerNumber && transformerNumber > transformersOf(find('projects', projectId)).length) {
+    return `it is on transformer ${transformerNumber}, which its project does not have`;
+  }
   if (projectId && segmentId && find('segments', segmentId).projectId !== projectId) {
     return 'its segment belongs to another project';
   }

@@ -1,4 +1,4 @@
-import { boolean, mixed, number, string } from 'yup';
+import { array, boolean, mixed, number, string } from 'yup';
 import {
   GASES,
   GAUGE_UNITS,
@@ -14,6 +14,7 @@ import {
   NOTES_MAX_CHARACTERS,
   NUMBER_MAX,
   TEXT_MAX_CHARACTERS,
+  TRANSFORMERS_MAX,
 } from './limits';
 import { denoise, formatCount } from '../format/numbers';
 import { voltsForKilovolts } from '../trade/power';
@@ -67,10 +68,10 @@ const day = (label) =>
     (value) => !isDay(value) && `${label} must be a real day from 1900 on, such as 2027-03-05`,
   );
 
-const instant = (label) =>
+const instant = (label, isRequired = REQUIRED) =>
   checkedText(
     label,
-    REQUIRED,
+    isRequired,
     (value) =>
       !isInstant(value) && `${label} must be a full date and time, such as 2027-03-05T14:10:00Z`,
   );
@@ -93,10 +94,10 @@ const within = (label, isRequired, min, max, unit) =>
     return (clean < min || clean > max) && `${label} must be ${min}–${max} ${unit}`;
   });
 
-const whole = (label, min) =>
+const whole = (label, min, isRequired = REQUIRED) =>
   checkedNumber(
     label,
-    REQUIRED,
+    isRequired,
     (value) =>
       !(Number.isInteger(value) && value >= min) &&
       `${label} must be a whole number, ${min} or more`,
@@ -108,24 +109,44 @@ const kilovolts = checkedNumber(
   (value) => voltsForKilovolts(value) || notPositive('transformer kV', value),
 );
 
-const yesOrNo = (label) =>
-  field(boolean().typeError(`${label} must be true or false`), label, REQUIRED, () => false);
+const yesOrNo = (label, isRequired = REQUIRED) =>
+  field(boolean().typeError(`${label} must be true or false`), label, isRequired, () => false);
 
 const notes = text('notes', !REQUIRED, NOTES_MAX_CHARACTERS);
 const recomputed = mixed().nullable();
 
-/** For each collection, the schema of each field. */
+const TRANSFORMER = {
+  transformerKv: kilovolts,
+  transformerMa: positive('transformer mA'),
+  transformerMaxFt: positive('maximum footage'),
+  estimatedLoadMa: within('load', !REQUIRED, 1, 120, 'mA'),
+  maxFtUnchecked: yesOrNo('maximum footage unchecked', !REQUIRED),
+};
+
+const extraTransformers = field(
+  array().typeError('extra transformers must be a list'),
+  'extra transformers',
+  !REQUIRED,
+  (list) => {
+    if (list.length >= TRANSFORMERS_MAX)
+      return `a sign has at most ${TRANSFORMERS_MAX} transformers`;
+    const problems = list.map(createRecordChecker('transformer'));
+    const first = problems.findIndex(Boolean);
+    return first >= 0 && `in transformer ${first + 2}, ${problems[first]}`;
+  },
+);
+
+/** For each collection, and for one transformer of a project, the schema of each field. */
 export const SCHEMAS = {
+  transformer: TRANSFORMER,
   projects: {
     id: id('id', REQUIRED),
     name: text('name', REQUIRED, NAME_MAX_CHARACTERS),
     clientLocation: text('client location'),
     installDate: day('installation date'),
     status: choice('status', REQUIRED, STATUSES),
-    transformerKv: kilovolts,
-    transformerMa: positive('transformer mA'),
-    transformerMaxFt: positive('maximum footage'),
-    estimatedLoadMa: within('load', !REQUIRED, 1, 120, 'mA'),
+    ...TRANSFORMER,
+    extraTransformers,
     totalLengthFt: recomputed,
     sectionCount: recomputed,
     sourceProjectId: id('source project'),
@@ -138,6 +159,7 @@ export const SCHEMAS = {
     projectId: id('project', REQUIRED),
     position: whole('position', 0),
     sectionNumber: whole('section number', 1),
+    transformerNumber: whole('transformer number', 1, !REQUIRED),
     label: text('label', REQUIRED),
     tubeId: id('tube'),
     hardwareId: id('hardware'),
@@ -154,6 +176,8 @@ export const SCHEMAS = {
     gasNote: text('gas note'),
     pressureTorr: positive('fill pressure'),
     coating: text('coating'),
+    // Any name, so that the palette can change. One that it lacks counts as not chosen.
+    swatch: text('swatch'),
     notes,
     createdAt: instant('creation time'),
   },
@@ -163,6 +187,7 @@ export const SCHEMAS = {
     type: choice('type', REQUIRED, HARDWARE_TYPES),
     ratingValue: positive('rating'),
     ratingUnit: text('rating unit'),
+    currentMa: positive('current'),
     notes,
   },
   projectHardware: {
@@ -179,10 +204,13 @@ export const SCHEMAS = {
     performedAt: instant('date and time'),
     gaugeReading: positive('gauge reading'),
     gaugeUnit: choice('gauge unit', !REQUIRED, GAUGE_UNITS),
+    measuredMa: positive('measured current'),
     leakDetected: yesOrNo('leak detected'),
     leakLocation: text('leak location'),
     leakResolved: yesOrNo('leak resolved'),
     notes,
+    formerSubject: text('former subject'),
+    createdAt: instant('creation time', !REQUIRED),
   },
   settings: {
     pressureUnit: choice('pressure unit', REQUIRED, PRESSURE_UNITS),

@@ -5,6 +5,21 @@ export const STATUS_NAMES = Object.keys(STATUSES);
 
 export const GASES = { neon: 'Neon', argon_mercury: 'Argon-mercury', other: 'Other' };
 
+export const SWATCHES = {
+  red: 'Red',
+  orange: 'Orange',
+  gold: 'Gold',
+  yellow: 'Yellow',
+  lime: 'Lime',
+  green: 'Green',
+  turquoise: 'Turquoise',
+  blue: 'Blue',
+  purple: 'Purple',
+  pink: 'Pink',
+  warm_white: 'Warm white',
+  white: 'White',
+};
+
 export const HARDWARE_TYPES = {
   transformer: 'Transformer',
   electrode: 'Electrode',
@@ -18,10 +33,11 @@ export const SERVICE_TYPES = {
   vacuum_test: 'Vacuum test',
   leak_check: 'Leak check',
   fill: 'Fill',
+  repair: 'Repair',
   other: 'Other',
 };
 
-export const LENGTH_UNITS = { ft: 'Feet', in: 'Inches' };
+export const LENGTH_UNITS = { ft: 'Feet', in: 'Inches', m: 'Metres' };
 export const PRESSURE_UNITS = { torr: 'torr', mbar: 'mbar' };
 export const GAUGE_UNITS = { ...PRESSURE_UNITS, micron: 'micron' };
 export const RATING_UNITS = { kV: 'kV', mA: 'mA', V: 'V', W: 'W', mm: 'mm', ft: 'ft' };

@@ -21,11 +21,14 @@ export const tubeDetails = (tube, pressureUnit) =>
     tube.coating,
   );
 
+/** What a footage chart goes by: "12 mm neon". */
+export const glassKindOf = cachedByIdentity(
+  (tube) => `${formatAmount(tube.diameterMm, 'mm')} ${gasName(tube).toLowerCase()}`,
+);
+
 /** Each diameter and gas among the segments' tubes, once: "12 mm neon, 15 mm argon-mercury". */
 export function glassOf(segments) {
-  const kinds = segments
-    .filter((segment) => segment.tube)
-    .map(({ tube }) => `${formatAmount(tube.diameterMm, 'mm')} ${gasName(tube).toLowerCase()}`);
+  const kinds = segments.filter((segment) => segment.tube).map(({ tube }) => glassKindOf(tube));
   return [...new Set(kinds)].sort().join(', ');
 }
 

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { AddButton, Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
-import { SectionHead, SectionText } from '../../components/Section';
-import { Tabs } from '../../components/Tabs';
-import { SearchBox } from '../../components/fields/TextField';
-import { Inset } from '../../components/layout';
-import { STATUSES } from '../../redux/rules/records/vocabulary';
-import { formatCount } from '../../redux/rules/format/numbers';
-import { selectProjectList, selectStatusCount } from '../../redux/selectors/projectList';
-import { DrawerScreen } from '../shared/frames';
-import { ProjectRow } from '../shared/ProjectRow';
+import { AddButton, Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
+import { SectionHead, SectionText } from '../../../components/Section';
+import { Tabs } from '../../../components/Tabs';
+import { SearchBox } from '../../../components/fields/TextField';
+import { Inset } from '../../../components/layout';
+import { STATUSES } from '../../../redux/rules/records/vocabulary';
+import { formatCount } from '../../../redux/rules/format/numbers';
+import { selectProjectList, selectStatusCount } from '../../../redux/selectors/projectList';
+import { DrawerScreen } from '../../shared/frames';
+import { ProjectRow } from '../../shared/ProjectRow';
+import { useToday } from '../../../hooks/useToday';
+import { ExportReminder } from './ExportReminder';
 
 const EMPTY_MESSAGES = {
   active: 'Record a sign once, and repeat it years later with one tap.',
@@ -51,6 +53,7 @@ function NoProjects({ tab, isSearch, onCreate }) {
 function ProjectFinder({ onCreate }) {
   const [tab, setTab] = useState('active');
   const [query, setQuery] = useState('');
+  const today = useToday();
   const tabs = useTabs();
   const { projects, countInTab, isSearch } = useSelector((state) =>
     selectProjectList(state, tab, query),
@@ -84,6 +87,7 @@ function ProjectFinder({ onCreate }) {
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
       <List
         restartOn={`${tab} ${query}`}
+        ListHeaderComponent={<ExportReminder today={today} />}
         data={projects}
         renderItem={renderItem}
         ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={create} />}
