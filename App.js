@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { v4 as uuid } from 'uuid';
+import { AboveKeyboard } from './src/components/AboveKeyboard';
 import { FeedbackProvider } from './src/components/Feedback';
 import { PhoneTheme } from './src/components/PhoneTheme';
 import { TapGuard } from './src/components/taps/TapGuard';
@@ -26,9 +27,11 @@ export default function App() {
         <Provider store={store}>
           <PhoneTheme>
             <TapGuard>
-              <FeedbackProvider>
-                <Root />
-              </FeedbackProvider>
+              <AboveKeyboard>
+                <FeedbackProvider>
+                  <Root />
+                </FeedbackProvider>
+              </AboveKeyboard>
             </TapGuard>
           </PhoneTheme>
         </Provider>

@@ -17,7 +17,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     await app.see('Cafe script (repeat)');
     await app.tap('Installed');
     await app.see('5 Mar 2025');
-    await app.see('9 kV / 30 mA');
+    await app.see('Rated 9 kV / 30 mA');
   },
 );
 
@@ -39,7 +39,7 @@ test('the client’s call: three taps to the repeat, three more to its address',
   await app.field('Client location').click();
   await app.type('Client location', '4 New Road');
   await app.tap('Save');
-  await app.see('4 New Road');
+  await app.see(/^4 New Road · Repeat/);
 
   const { projects } = await app.stored();
   expect(projects).toHaveLength(1001);

@@ -62,7 +62,7 @@ test('coming back from a project keeps the tab, search and scroll position', asy
   await app.page.waitForTimeout(500);
   const before = await rowAt(500);
   await app.page.mouse.click(195, 500);
-  await app.see('Duplicate as repeat order');
+  await app.see('Duplicate');
   await app.page.waitForTimeout(700);
   await app.tap('Back');
   await app.page.waitForTimeout(700);
@@ -75,7 +75,7 @@ test('another tab or search starts a scrolled list at its top, and fills the scr
   await app.launch(generateRecords({ projects: 1000 }));
   async function firstAndLastRows() {
     await app.page.waitForTimeout(1000);
-    return [await rowAt(170), await rowAt(835)];
+    return [await rowAt(215), await rowAt(835)];
   }
   async function scrollDown() {
     await app.page.mouse.move(195, 500);

@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { generateRecords } from '../testing/generator';
+import { ROSA, SHOWROOM } from '../testing/showroom';
 import { driveBrowser } from './browserDriver';
 
 const app = driveBrowser();
@@ -16,7 +16,7 @@ const LOOKS = {
 
 // Also leaves a picture of each screen in build/screenshots.
 test.each(Object.keys(LOOKS))('axe finds nothing serious: %s', async (look) => {
-  const { name = 'Harbour Diner script', ...options } = LOOKS[look];
+  const { name = ROSA, ...options } = LOOKS[look];
   const serious = [];
   async function inspect(screen) {
     await app.page.waitForTimeout(600);
@@ -30,23 +30,25 @@ test.each(Object.keys(LOOKS))('axe finds nothing serious: %s', async (look) => {
 
   await app.launch(undefined, options);
   await inspect('empty');
-  const records = generateRecords({ projects: 1000 });
-  Object.assign(records.projects[999], {
-    name,
-    installDate: null,
-    transformerKv: 15,
-    transformerMa: 30,
-    estimatedLoadMa: 25,
-    transformerMaxFt: 51,
-  });
-  await app.launch(records, options);
+  const projects = SHOWROOM.projects.map((one) => (one.id === ROSA ? { ...one, name } : one));
+  await app.launch({ ...SHOWROOM, projects }, { locale: 'en-GB', ...options });
+  await app.context.clock.setSystemTime('2027-01-06T12:00');
+  await app.restart();
   await inspect('list');
+  await app.type('Search projects', 'elm');
   await app.tap(name);
   await inspect('detail');
   await app.tap('Edit');
   await inspect('form');
   await app.tap('Cancel');
-  await app.tap('Delete');
+  await app.tapEach('Add segment', 'Inches');
+  await app.fill({ Label: 'Accent', Length: '42' });
+  await inspect('segment');
+  await app.tapEach('Save', 'Build sheet');
+  await inspect('sheet');
+  await app.tapEach('Back', 'Reorder');
+  await inspect('reorder');
+  await app.tapEach('Done', 'Delete');
   await inspect('dialog');
   await app.tap('Cancel');
   await inspect('detail-end');

@@ -4,7 +4,7 @@ import * as segments from '../src/redux/commands/segments';
 import * as service from '../src/redux/commands/service';
 import * as workshop from '../src/redux/commands/workshop';
 import { aHardwareItem, aProject, aSegment, aTube, anEntry, recordsOf } from './records';
-import { NOW } from './storeDriver';
+import { NOW, ONE_TRANSFORMER as transformers } from './storeDriver';
 
 // One small workshop, and what each command must make of it, written out by hand.
 
@@ -35,11 +35,11 @@ const gold = { manufacturer: 'Lumitube', colorCode: 'Gold', diameterMm: 10, gas:
 /** Each is [command, the collections that it changes, as they must then be]. */
 export const CASES = {
   'add a project': [
-    projects.saveProject({ id: 'Clock', isNew: true, fields: { name: 'Clock' } }),
+    projects.saveProject({ id: 'Clock', isNew: true, fields: { name: 'Clock', transformers } }),
     { projects: [arrow, twin, aProject('Clock', { createdAt: NOW, updatedAt: NOW })] },
   ],
   'edit a project': [
-    projects.saveProject({ id: 'Arrow', fields: { notes: 'Drawer 4' } }),
+    projects.saveProject({ id: 'Arrow', fields: { notes: 'Drawer 4', transformers } }),
     arrowWith({ notes: 'Drawer 4' }),
   ],
   'mark a project installed': [
@@ -73,7 +73,10 @@ export const CASES = {
       projects: [{ ...twin, sourceProjectId: null }],
       segments: [],
       projectHardware: [],
-      serviceEntries: [{ ...onShaft, projectId: null, segmentId: null }, onSpare],
+      serviceEntries: [
+        { ...onShaft, projectId: null, segmentId: null, formerSubject: 'Arrow · Shaft' },
+        onSpare,
+      ],
     },
   ],
   'add a segment': [
@@ -84,10 +87,40 @@ export const CASES = {
     },
   ],
   'edit a segment': [
-    segments.saveSegment({ id: head.id, fields: { lengthFt: 4, sectionNumber: 1 } }),
+    segments.saveSegment({
+      id: head.id,
+      projectId: 'Arrow',
+      fields: { lengthFt: 4, sectionNumber: 1 },
+    }),
     {
       ...arrowWith({ totalLengthFt: 7.5, sectionCount: 1 }),
       segments: [shaft, { ...head, lengthFt: 4, sectionNumber: 1 }],
+    },
+  ],
+  'change a tube throughout': [
+    segments.changeTube({ projectId: 'Arrow', fromId: 'Ruby', toId: 'Spare' }),
+    { ...arrowWith(), segments: [{ ...shaft, tubeId: 'Spare' }, head] },
+  ],
+  'replace a transformer on site': [
+    projects.saveProject({
+      id: 'Arrow',
+      isRepair: true,
+      fields: { transformers: [{ ...transformers[0], transformerKv: 12 }] },
+    }),
+    {
+      ...arrowWith({ transformerKv: 12 }),
+      serviceEntries: [
+        onShaft,
+        onSpare,
+        {
+          ...fill,
+          id: 'new 1',
+          type: 'repair',
+          projectId: 'Arrow',
+          createdAt: NOW,
+          notes: 'Replaced on site. Transformer: 9 kV to 12 kV.',
+        },
+      ],
     },
   ],
   'move a segment': [
@@ -105,19 +138,22 @@ export const CASES = {
     {
       ...arrowWith({ totalLengthFt: 2, sectionCount: 1 }),
       segments: [head],
-      serviceEntries: [{ ...onShaft, segmentId: null }, onSpare],
+      serviceEntries: [{ ...onShaft, segmentId: null, formerSubject: 'Shaft' }, onSpare],
     },
   ],
   'add a tube': [
-    library.saveLibraryItem({ collection: 'tubes', id: 'Gold', isNew: true, fields: gold }),
+    library.saveTube({ id: 'Gold', isNew: true, fields: gold }),
     { tubes: [ruby, spare, { id: 'Gold', ...gold, createdAt: NOW }] },
   ],
   'delete a tube': [
     library.deleteLibraryItem({ collection: 'tubes', id: 'Spare' }),
-    { tubes: [ruby], serviceEntries: [onShaft, { ...onSpare, tubeId: null }] },
+    {
+      tubes: [ruby],
+      serviceEntries: [onShaft, { ...onSpare, tubeId: null, formerSubject: 'Spare, 12 mm' }],
+    },
   ],
   'edit hardware': [
-    library.saveLibraryItem({ collection: 'hardware', id: 'Boot', fields: { type: 'housing' } }),
+    library.saveHardware({ id: 'Boot', fields: { type: 'housing' } }),
     { hardware: [coil, shell, { ...boot, type: 'housing' }] },
   ],
   'delete hardware': [
@@ -135,7 +171,7 @@ export const CASES = {
   'unlink hardware': [library.unlinkHardware(link), { ...arrowWith(), projectHardware: [] }],
   'add a service entry': [
     service.saveServiceEntry({ id: 'fill', isNew: true, fields: fill }),
-    { serviceEntries: [onShaft, onSpare, { id: 'fill', ...fill }] },
+    { serviceEntries: [onShaft, onSpare, { id: 'fill', ...fill, createdAt: NOW }] },
   ],
   'delete a service entry': [
     service.deleteServiceEntry({ id: 'on shaft' }),
@@ -166,7 +202,7 @@ export const REFUSALS = {
     'It is used by “Arrow”.',
   ],
   'editing a project that is gone': [
-    projects.saveProject({ id: 'Gone', fields: { name: 'Gone' } }),
+    projects.saveProject({ id: 'Gone', fields: { name: 'Gone', transformers } }),
     'This project no longer exists.',
   ],
 };

@@ -17,7 +17,10 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-06T18:00:00Z') });
 });
 
+let group = null;
+
 const inFront = () => {
+  if (group) return within(screen.getByLabelText(group));
   const modal = screen.queryByTestId('dialog');
   return modal ? within(modal) : screen;
 };
@@ -98,12 +101,18 @@ export const app = {
     await app.tap('Arrow');
   },
 
+  /** Does the steps within the group of that name. */
+  async inGroup(name, steps) {
+    group = name;
+    await steps().finally(() => (group = null));
+  },
+
   async open(entry) {
     await app.tap('Open menu');
     await app.tap(entry);
   },
 
-  field: (label) => screen.getByLabelText(label),
+  field: (label) => inFront().getByLabelText(label),
 
   async type(label, text) {
     fireEvent.changeText(app.field(label), text);

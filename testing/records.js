@@ -64,7 +64,7 @@ export const inKeyOrder = (records) =>
   });
 
 export const backupOf = ({ settings, ...lists }) => ({
-  schemaVersion: 1,
+  schemaVersion: 2,
   exportedAt: THEN,
   ...lists,
   settings: settings[0],

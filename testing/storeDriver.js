@@ -9,6 +9,9 @@ import { createMemoryStorage, recordsIn } from './memoryStorage';
 export const SMALL_PAGES = { pageCharacters: 700 };
 export const NOW = '2027-01-05T12:00:00.000Z';
 
+/** The project form's list of transformers, for a sign with one that is left as it was. */
+export const ONE_TRANSFORMER = [{ was: 1, feeds: [1] }];
+
 /** The real store and repository without screens, on pages small enough to split. */
 export async function launch(documents, { newId, ...options } = {}) {
   const storage = createMemoryStorage(documents);

@@ -2,10 +2,13 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
     <title>Neon Sign Workshop</title>
-    <link rel="icon" href="./icon.svg" />
+    <link rel="icon" href="./icon.svg?inline" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -37,3 +37,8 @@ body,
     1.375rem Inter-SemiBold,
     sans-serif;
 }
+
+/* A select is transparent over its field, and its menu would be too. */
+option {
+  background: Canvas;
+}

@@ -1,74 +1,65 @@
-import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { Inset, Row } from './layout';
-import { radius, space, touch } from './theme';
+import { themedStyles } from './themedStyles';
 
-const GROUNDS = { warning: 'warningSoft', accent: 'accentSoft', muted: 'sunken' };
-
-const Tag = styled.View`
-  max-width: 100%;
-  padding: 3px ${space('s')};
-  border-radius: ${radius('s')};
-  background-color: ${({ theme, $tone }) => theme.colors[GROUNDS[$tone]]};
-`;
+const useStyles = themedStyles(({ colors, radius, space, touch }) => ({
+  tag: { paddingVertical: 2, paddingHorizontal: 6, borderRadius: radius.s, overflow: 'hidden' },
+  warning: { backgroundColor: colors.warningSoft },
+  accent: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
+  muted: { backgroundColor: colors.sunken },
+  target: {
+    minHeight: touch,
+    minWidth: touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  third: { flexGrow: 1, minWidth: '30%' },
+  snug: { paddingHorizontal: space.xs },
+  pill: {
+    paddingVertical: 7,
+    paddingHorizontal: 10,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
 
 export function Chip({ label, tone = 'muted' }) {
+  const styles = useStyles();
   return (
-    <Tag $tone={tone}>
-      <Text variant="chip" tone={tone} figures>
-        {label}
-      </Text>
-    </Tag>
+    <Text variant="chip" tone={tone} style={[styles.tag, styles[tone]]}>
+      {label}
+    </Text>
   );
 }
 
-const Target = styled(Touchable)`
-  min-height: ${touch};
-  min-width: ${touch};
-  justify-content: center;
-`;
+export const WarningChips = ({ labels }) =>
+  labels.map((label) => <Chip key={label} label={label} tone="warning" />);
 
-const Pill = styled.View`
-  padding: ${space('s')} 10px;
-  border-radius: 40px;
-  border-width: 1px;
-  border-color: ${({ theme, $on }) => theme.colors[$on ? 'accent' : 'border']};
-  background-color: ${({ theme, $on }) => theme.colors[$on ? 'accentSoft' : 'surface']};
-`;
-
-export function ChoiceChip({ label, isOn, onPress, role = 'checkbox' }) {
+/** `isThird` stretches it, so that three fill a line. */
+export function ChoiceChip({ label, isOn, onPress, role = 'checkbox', isThird }) {
+  const { target, third, pill, snug, accent } = useStyles();
   return (
-    <Target role={role} aria-checked={isOn} onPress={onPress}>
-      <Pill $on={isOn}>
+    <Touchable role={role} aria-checked={isOn} style={[target, isThird && third]} onPress={onPress}>
+      <View style={[pill, isThird && snug, isOn && accent]}>
         <Text variant="label" tone={isOn ? 'accent' : 'text'} centred>
           {label}
         </Text>
-      </Pill>
-    </Target>
+      </View>
+    </Touchable>
   );
 }
 
-/** A scrolling line of filters. `choices` are [value, label]; tapping the chosen one clears it. */
-export function FilterChips({ label, choices, value, onChange, children }) {
-  return (
-    <Row role="group" aria-label={label}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Inset>
-          <Row>
-            {children}
-            {choices.map(([choice, text]) => (
-              <ChoiceChip
-                key={choice}
-                label={text}
-                isOn={choice === value}
-                onPress={() => onChange(choice === value ? null : choice)}
-              />
-            ))}
-          </Row>
-        </Inset>
-      </ScrollView>
-    </Row>
-  );
-}
+/** `choices` are [value, label]. Tapping the chosen one clears it. */
+export const FilterChips = ({ choices, value, onChange }) =>
+  choices.map(([choice, text]) => (
+    <ChoiceChip
+      key={choice}
+      label={text}
+      isOn={choice === value}
+      onPress={() => onChange(choice === value ? null : choice)}
+    />
+  ));

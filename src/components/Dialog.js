@@ -23,6 +23,10 @@ export const Sheet = styled.View`
   background-color: ${color('surface')};
 `;
 
+const Answer = styled(Button)`
+  border: 1px solid ${({ theme, kind }) => (kind === 'quiet' ? 'transparent' : theme.colors.border)};
+`;
+
 /** `actions` are { label, value, kind }. */
 export function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', onChoose }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -31,7 +35,7 @@ export function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', o
       <Scrim>
         <Sheet style={{ marginTop: top, marginBottom: bottom }}>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <Padded $gap="l">
+            <Padded gap="l">
               <Stack>
                 <Text role="heading" variant="heading">
                   {title}
@@ -40,7 +44,7 @@ export function Dialog({ title, message, actions = [], cancelLabel = 'Cancel', o
               </Stack>
               <Stack>
                 {[...actions, { label: cancelLabel, kind: 'quiet' }].map((action, i) => (
-                  <Button
+                  <Answer
                     key={i}
                     label={action.label}
                     kind={action.kind}

@@ -17,7 +17,7 @@ const Halo = styled.View`
 
 export function EmptyState({ icon, title, message, children }) {
   return (
-    <Centre $gap="m">
+    <Centre gap="m">
       <Halo>
         <Icon name={icon} tone="accent" size={44} />
       </Halo>

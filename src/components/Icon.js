@@ -16,6 +16,8 @@ const PATHS = {
   warning: 'M12 4l9 15.5H3zM12 10v4M12 16.8v.1',
   calendar: 'M4.5 6.5h15v13h-15zM4.5 11h15M8.5 4v4M15.5 4v4',
   repeat: 'M9 9h11v11H9zM5.5 15H4V4h11v1.5',
+  archive: 'M4 5h16v4H4zM5.5 9v10.5h13V9M10 13h4',
+  sheet: 'M6 3.5h12v17H6zM9.5 8h5M9.5 12h5M9.5 16h2.5',
   sign: 'M5 20V7a2.2 2.2 0 0 1 4-1.3l6 12.6a2.2 2.2 0 0 0 4-1.3V4',
   tube: 'M4 20V8a4 4 0 0 1 8 0v8a4 4 0 0 0 8 0V4',
   bolt: 'M13.5 3L5.5 13.5H11L10.5 21l8-10.5H13z',

@@ -1,95 +1,66 @@
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
-import { Icon } from './Icon';
 import { SCROLLS_WITH_KEYBOARD } from './Screen';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { space } from './theme';
+import { SectionHead } from './Section';
+import { themedStyles } from './themedStyles';
 
-// The end of a list scrolls clear of the floating add button.
-const { content } = StyleSheet.create({ content: { paddingBottom: 92 } });
+const useStyles = themedStyles(({ colors, radius, space }) => {
+  const top = { borderTopLeftRadius: radius.m, borderTopRightRadius: radius.m };
+  const bottom = { borderBottomLeftRadius: radius.m, borderBottomRightRadius: radius.m };
+  const line = { borderBottomWidth: 1, borderColor: colors.border };
+  const noLine = { borderBottomWidth: 1, borderColor: colors.surface };
+  return {
+    // The end of a list scrolls clear of the floating add button.
+    content: { paddingHorizontal: space.l, paddingBottom: 88 },
+    only: { ...top, ...bottom, ...noLine },
+    first: { ...top, ...line },
+    middle: line,
+    last: { ...bottom, ...noLine },
+  };
+});
 
-const keyOf = (item) => item.id;
+const keyOf = (item) => item.id ?? `heading ${item.heading}`;
+const typeOf = (item) => (item.heading ? 'heading' : 'row');
 const FROM_THE_TOP = { disabled: true };
 
-/** When `restartOn` changes, as a search or filter does, the list goes back to its first rows. */
-export function List({ restartOn, ...props }) {
+function placeInGroup(data, index) {
+  const [hasAbove, hasBelow] = [data[index - 1]?.id, data[index + 1]?.id];
+  if (hasAbove) return hasBelow ? 'middle' : 'last';
+  return hasBelow ? 'first' : 'only';
+}
+
+/**
+ * Records in groups, each after a { heading } if `data` has one. `renderRow(record, style)` draws
+ * one. When `restartOn` changes, as a search or filter does, the list goes back to its top.
+ */
+export function List({ data, renderRow, restartOn, header, footer, empty }) {
+  const styles = useStyles();
   const list = useRef(null);
+  const startedOn = useRef(restartOn);
   useLayoutEffect(() => {
-    list.current.scrollToTop({ animated: false });
+    if (restartOn !== startedOn.current) list.current.scrollToTop({ animated: false });
+    startedOn.current = restartOn;
   }, [restartOn]);
 
   return (
     <FlashList
       ref={list}
+      data={data}
       keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) =>
+        item.heading ? (
+          <SectionHead title={item.heading} tone={item.isUrgent ? 'warning' : 'muted'} />
+        ) : (
+          renderRow(item, styles[placeInGroup(data, index)])
+        )
+      }
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
       maintainVisibleContentPosition={FROM_THE_TOP}
-      contentContainerStyle={content}
+      contentContainerStyle={styles.content}
       {...SCROLLS_WITH_KEYBOARD}
-      {...props}
     />
   );
 }
-
-// Rows are most of what a list draws, so their styles are built once for each theme.
-const rowStyles = new WeakMap();
-
-function useRowStyles() {
-  const theme = useTheme();
-  if (!rowStyles.has(theme)) {
-    const styles = StyleSheet.create({
-      ground: {
-        backgroundColor: theme.colors.surface,
-        borderBottomWidth: 1,
-        borderColor: theme.colors.border,
-      },
-      line: { flexDirection: 'row', alignItems: 'center' },
-      fill: { flex: 1 },
-      target: {
-        minHeight: 56,
-        paddingVertical: theme.space.m,
-        paddingHorizontal: theme.space.l,
-        justifyContent: 'center',
-        gap: 2,
-      },
-    });
-    rowStyles.set(theme, styles);
-  }
-  return rowStyles.get(theme);
-}
-
-/** A row leads with its `title`. `details` are lines under it; `after` sits outside the tap target. */
-export function ListRow({ title, details = [], onPress, after, children, ...props }) {
-  const { ground, line, fill, target } = useRowStyles();
-  const row = (
-    <Touchable style={[target, after ? fill : ground]} onPress={onPress} {...props}>
-      <Text variant="strong">{title}</Text>
-      {details.filter(Boolean).map((detail, i) => (
-        <Text key={i} variant="small" tone="muted">
-          {detail}
-        </Text>
-      ))}
-      {children}
-    </Touchable>
-  );
-  return after ? (
-    <View style={[ground, line]}>
-      {row}
-      {after}
-    </View>
-  ) : (
-    row
-  );
-}
-
-const Mark = styled.View`
-  padding-right: ${space('l')};
-`;
-
-export const ChosenMark = () => (
-  <Mark>
-    <Icon name="check" tone="accent" />
-  </Mark>
-);

@@ -1,19 +1,29 @@
 import styled from 'styled-components/native';
 import { Text } from './Text';
-import { Stack } from './layout';
-import { color, radius, space } from './theme';
+import { Column, Wrap } from './layout';
+import { radius, space } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
-const Box = styled(Stack)`
-  padding: ${space('m')} ${space('l')};
+const Box = styled(Wrap)`
+  column-gap: ${space('l')};
+  padding: 0 ${space('l')};
   border-radius: ${radius('m')};
-  background-color: ${color('accentSoft')};
+  background-color: ${({ theme, $isWarning }) => theme.colors[$isWarning ? 'warningSoft' : 'accentSoft']};
 `;
 
-export function Notice({ title, message, children }) {
+const Words = styled(Column)`
+  padding: ${space('s')} 0;
+`;
+
+/** Its children are the LinkButtons that answer it. */
+export function Notice({ title, message, isWarning, children }) {
+  useAnnouncement(title);
   return (
-    <Box role="status" aria-live="polite">
-      {title && <Text variant="strong">{title}</Text>}
-      {message && <Text variant="small">{message}</Text>}
+    <Box role="status" $isWarning={isWarning}>
+      <Words>
+        <Text variant="link">{title}</Text>
+        {Boolean(message) && <Text variant="small">{message}</Text>}
+      </Words>
       {children}
     </Box>
   );

@@ -1,8 +1,19 @@
 import { StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
 import { Scrim, Sheet } from './Dialog';
-import { Bar } from './Gauge';
 import { Text } from './Text';
 import { Padded } from './layout';
+import { color } from './theme';
+
+const Track = styled.View`
+  height: 6px;
+  border-radius: 3px;
+  background-color: ${color('sunken')};
+`;
+
+const Lit = styled(Track)`
+  background-color: ${color('accent')};
+`;
 
 /** Covers the screen. It is not a Modal, so iOS can still present a picker or share sheet. */
 export function Progress({ label, share }) {
@@ -19,7 +30,9 @@ export function Progress({ label, share }) {
           aria-valuenow={percent}
         >
           <Text variant="strong">{label}</Text>
-          <Bar share={share} />
+          <Track>
+            <Lit style={{ width: `${percent}%` }} />
+          </Track>
         </Padded>
       </Sheet>
     </Scrim>

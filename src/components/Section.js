@@ -1,80 +1,76 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
-import { Button } from './Button';
+import { StyleSheet } from 'react-native';
+import { LinkButton } from './Button';
 import { Text } from './Text';
-import { Inset, Spread, Stack, Wrap } from './layout';
-import { color, space, touch } from './theme';
+import { Cell, Group, Spread } from './layout';
+import { SCALES } from './theme';
 
-const Head = styled(Spread)`
-  min-height: ${touch};
-  align-content: center;
-  margin-top: ${space('l')};
-  padding: 0 ${space('xs')} 0 ${space('l')};
-  border-bottom-width: 1px;
-  border-color: ${color('border')};
-`;
+const styles = StyleSheet.create({
+  head: { minHeight: SCALES.touch, alignContent: 'center', paddingHorizontal: SCALES.space.xs },
+});
 
-const Body = styled(Inset)`
-  padding-top: ${space('m')};
-`;
-
-export function SectionHead({ title, children }) {
+export function SectionHead({ title, tone = 'muted', children }) {
   return (
-    <Head>
-      <Text role="heading" aria-level={2} variant="heading">
+    <Spread style={styles.head}>
+      <Text role="heading" aria-level={2} variant="link" tone={tone}>
         {title}
       </Text>
-      {children && <Wrap $gap="xs">{children}</Wrap>}
-    </Head>
+      {children}
+    </Spread>
   );
 }
 
-export const SectionText = ({ tone = 'muted', ...props }) => (
-  <Body>
-    <Text tone={tone} {...props} />
-  </Body>
+export const SectionText = ({ children }) => (
+  <Group>
+    <Cell>
+      <Text variant="small" tone="muted">
+        {children}
+      </Text>
+    </Cell>
+  </Group>
 );
 
-const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-/** A titled run of rows that shows the first few and offers the rest. */
-export function Section({ title, action, items, renderItem, empty }) {
-  const [shown, setShown] = useState(FIRST_ROWS);
-  if (items.length === 0 && !empty) return null;
+/** A group that shows its `first` few rows and offers the rest. */
+export function FewRows({ items, renderItem, first = 5 }) {
+  const [shown, setShown] = useState(first);
   return (
-    <View>
-      <SectionHead title={title}>{action}</SectionHead>
-      {items.length === 0 && <SectionText>{empty}</SectionText>}
-      {items.slice(0, shown).map(renderItem)}
+    <>
+      <Group>{items.slice(0, shown).map(renderItem)}</Group>
       {items.length > shown && (
-        <Button
-          kind="quiet"
+        <LinkButton
           label={`Show more (${items.length - shown})`}
           onPress={() => setShown(shown + MORE_ROWS)}
         />
       )}
-    </View>
+    </>
   );
 }
 
-/** `facts` maps a label to its value; those without one are left out. */
-export function Facts({ facts }) {
+/** With no items it shows its `empty` text, or nothing at all. */
+export function Section({ title, action, empty, ...rows }) {
+  const isEmpty = rows.items.length === 0;
+  if (isEmpty && !empty) return null;
   return (
-    <Stack>
-      {Object.entries(facts)
-        .filter(([, value]) => value)
-        .map(([label, value]) => (
-          <Spread key={label} accessible>
-            <Text variant="small" tone="muted">
-              {label}
-            </Text>
-            <Text variant="label" figures>
-              {value}
-            </Text>
-          </Spread>
-        ))}
-    </Stack>
+    <>
+      <SectionHead title={title}>{action}</SectionHead>
+      {isEmpty ? <SectionText>{empty}</SectionText> : <FewRows {...rows} />}
+    </>
   );
 }
+
+/** Cells for a Group. `facts` maps a label to its value; those without one are left out. */
+export const Facts = ({ facts }) =>
+  Object.entries(facts)
+    .filter(([, value]) => value)
+    .map(([label, value]) => (
+      <Cell key={label} accessible>
+        <Spread>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+          <Text variant="figure">{value}</Text>
+        </Spread>
+      </Cell>
+    ));

@@ -1,53 +1,42 @@
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
-import { color, space, touch } from './theme';
+import { themedStyles } from './themedStyles';
 
-const Bar = styled.View`
-  flex-direction: row;
-  padding: 0 ${space('s')};
-  border-bottom-width: 1px;
-  border-color: ${color('border')};
-`;
+const useStyles = themedStyles(({ colors, touch }) => ({
+  bar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tab: {
+    flex: 1,
+    minHeight: touch,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  on: { borderColor: colors.accent },
+}));
 
-const Target = styled(Touchable)`
-  flex: 1 1 auto;
-  min-height: ${touch};
-  padding: ${space('xs')};
-  flex-flow: row wrap;
-  align-content: center;
-  justify-content: center;
-  column-gap: 6px;
-  border-bottom-width: 3px;
-  border-color: ${({ theme, $on }) => ($on ? theme.colors.accent : 'transparent')};
-`;
-
-function Tab({ value, label, count, isOn, onChange }) {
+function Tab({ value, label, isOn, onChange }) {
+  const { tab, on } = useStyles();
   return (
-    <Target
+    <Touchable
       role="tab"
-      aria-label={`${label} ${count}`}
+      aria-label={label}
       aria-selected={isOn}
-      $on={isOn}
+      style={[tab, isOn && on]}
       onPress={() => onChange(value)}
     >
-      <Text variant="label" tone={isOn ? 'accent' : 'text'} maxScale={BAR_TEXT_SCALE}>
+      <Text variant="label" tone={isOn ? 'accent' : 'muted'} maxScale={BAR_TEXT_SCALE} centred>
         {label}
       </Text>
-      <Text variant="small" tone="muted" maxScale={BAR_TEXT_SCALE} figures>
-        {count}
-      </Text>
-    </Target>
+    </Touchable>
   );
 }
 
-/** `tabs` are { value, label, count }. */
-export function Tabs({ tabs, value, onChange }) {
-  return (
-    <Bar role="tablist">
-      {tabs.map((tab) => (
-        <Tab key={tab.value} {...tab} isOn={tab.value === value} onChange={onChange} />
-      ))}
-    </Bar>
-  );
-}
+/** `tabs` are { value, label }. */
+export const Tabs = ({ tabs, value, onChange }) => (
+  <View role="tablist" style={useStyles().bar}>
+    {tabs.map((tab) => (
+      <Tab key={tab.value} {...tab} isOn={tab.value === value} onChange={onChange} />
+    ))}
+  </View>
+);

@@ -45,7 +45,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         textStyle(theme, variant, tone, maxScale),
-        figures && tabular,
+        (figures || variant === 'figure') && tabular,
         centred && centre,
         style,
       ]}

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Text } from './Text';
 import { Padded } from './layout';
 import { color, radius } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = 6000;
 // Above the add button and a screen's footer.
@@ -25,18 +25,15 @@ const Box = styled(Padded)`
 
 export function Toast({ toast, onExpire }) {
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(toast.message);
   useEffect(() => {
-    // The keyboard would cover it.
-    Keyboard.dismiss();
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(onExpire, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, onExpire]);
 
   return (
     <Place style={{ bottom: bottom + CLEARANCE }}>
-      <Box role="alert" aria-live="assertive" accessible>
+      <Box role="alert" accessible>
         <Text variant="label" tone="background">
           {toast.message}
         </Text>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useInput } from './useRecordForm';
 
-/** True once any of these inputs has held a value, so that emptying one does not take it away. */
-export function useOnceFilled(...names) {
-  const isFilled = useWatch({ name: names }).some(Boolean);
+/** True once an input has held a value, so that emptying it does not take it away. */
+export function useOnceFilled(form, name) {
+  const isFilled = Boolean(useInput(form, name));
   const [wasFilled, setWasFilled] = useState(isFilled);
   if (isFilled && !wasFilled) setWasFilled(true);
   return wasFilled;

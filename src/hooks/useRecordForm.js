@@ -1,46 +1,67 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
-import { inputsOf, readForm } from '../redux/rules/input/forms';
 import { selectRecord } from '../redux/selectors/workshop';
-import { useDiscardGuard } from './useDiscardGuard';
 
 /**
  * The record that a form opened on: the stored one with that key, or else a new one made by
  * `blank(state)`. `newId` is fixed now, so that two taps on Save make one record.
  */
-export function useOpenedRecord(collection, key, blank = () => ({})) {
+function openRecord(state, { collection, key, blank }) {
+  const newId = uuid();
+  return {
+    collection,
+    record: selectRecord(state, collection, key) ?? blank?.(state) ?? {},
+    isNew: !key,
+    id: key ?? newId,
+    newId,
+  };
+}
+
+function resolver(inputs, read) {
+  const { fields, errors } = read(inputs);
+  return { values: Object.keys(errors).length > 0 ? {} : fields, errors };
+}
+
+/**
+ * Holds the typed text of the form that `describe(record, state)` gives, and checks it by that.
+ * `startNext(record)` turns it into a fresh form on another new record.
+ */
+export function useRecordForm(opening, describe) {
   const store = useStore();
-  const [opened] = useState(() => {
-    const stored = selectRecord(store.getState(), collection, key);
-    const newId = uuid();
-    return {
-      collection,
-      record: stored ?? blank(store.getState()),
-      isNew: !key,
-      id: key ?? newId,
-      newId,
-    };
-  });
-  return opened;
-}
+  function open(how) {
+    const opened = openRecord(store.getState(), how);
+    return { ...opened, ...describe(opened.record, store.getState()) };
+  }
+  const [opened, setOpened] = useState(() => open(opening));
+  const { control, getValues, getFieldState, setValue, setFocus, trigger, reset, handleSubmit } =
+    useForm({ mode: 'onTouched', defaultValues: opened.inputs, context: opened.read, resolver });
 
-/** Holds a form's typed text, checks it by the record's schema, and guards it against loss. */
-export function useRecordForm({ collection, record }, codecs) {
-  const read = (inputs) => readForm({ collection, codecs, record }, inputs);
-  const form = useForm({
-    mode: 'onTouched',
-    defaultValues: inputsOf(codecs, record),
-    resolver(inputs) {
-      const { fields, errors } = read(inputs);
-      const failed = Object.entries(errors).map(([name, message]) => [name, { message }]);
-      return { values: failed.length ? {} : fields, errors: Object.fromEntries(failed) };
+  return {
+    ...opened,
+    ...{ control, getValues, getFieldState, setFocus, handleSubmit },
+
+    /** Sets an input for the user, and takes away an error that this mends. */
+    fill(name, input) {
+      setValue(name, input, { shouldDirty: true });
+      if (getFieldState(name).invalid) trigger(name);
     },
-  });
-  const guard = useDiscardGuard(form.formState.isDirty);
-  return { ...form, ...guard, read };
+
+    startNext(record) {
+      const next = open({ collection: opening.collection, blank: () => record });
+      setOpened({ ...next, isNext: true });
+      reset(next.inputs, { keepFieldsRef: true });
+    },
+  };
 }
 
-/** The fields that the form's inputs give right now, without those that are wrong. */
-export const useLiveFields = (form) => form.read(useWatch({ control: form.control })).fields;
+export const useInput = ({ control }, name) => useWatch({ control, name });
+
+export const useHasChanges = ({ control }) => useFormState({ control }).isDirty;
+
+/** The fields that these inputs give right now, without those that are wrong. */
+export function useLiveFields(form, ...names) {
+  const watched = useInput(form, names).map((input, i) => [names[i], input]);
+  return form.read(Object.fromEntries(watched)).fields;
+}

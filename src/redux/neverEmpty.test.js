@@ -3,6 +3,7 @@ import frozenDocuments from '../../testing/fixtures/format-1/documents.json';
 import { phone, resetPhone } from '../../testing/fakePhone';
 import { createRandom, generateRecords } from '../../testing/generator';
 import { backupOf } from '../../testing/records';
+import { ONE_TRANSFORMER } from '../../testing/storeDriver';
 import { copiesFolder } from '../hooks/backup/copiesFolder';
 import { prepareImport, readSafetyCopy, replaceWorkshop, takeSafetyCopy } from './commands/backup';
 import { saveProject } from './commands/projects';
@@ -40,7 +41,9 @@ async function live(seed, expected) {
   let store = await start();
   for (const id of ['a', 'b', 'c']) {
     now += random.oneOf([-1, 0.01, 1]) * 86_400_000;
-    await store.dispatch(saveProject({ id, isNew: true, fields: { name: id } }));
+    await store.dispatch(
+      saveProject({ id, isNew: true, fields: { name: id, transformers: ONE_TRANSFORMER } }),
+    );
     expected.keys = [...expected.keys, id].sort();
     await store.dispatch(takeSafetyCopy('change'));
   }

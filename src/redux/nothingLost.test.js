@@ -4,7 +4,14 @@ import sample from '../../testing/fixtures/sample-backup.json';
 import { createRandom, documentsOf, generateRecords } from '../../testing/generator';
 import { recordsIn } from '../../testing/memoryStorage';
 import { backupOf } from '../../testing/records';
-import { NOW, SMALL_PAGES, exported, importText, launch } from '../../testing/storeDriver';
+import {
+  NOW,
+  ONE_TRANSFORMER,
+  SMALL_PAGES,
+  exported,
+  importText,
+  launch,
+} from '../../testing/storeDriver';
 import { buildRescueFile } from './commands/backup';
 import * as library from './commands/library';
 import * as projects from './commands/projects';
@@ -18,7 +25,11 @@ import { createSortedView } from './selectors/sortedView';
 const DISK_FULL = 'database or disk is full';
 
 const newProject = (id, notes) =>
-  projects.saveProject({ id, isNew: true, fields: { name: id, notes } });
+  projects.saveProject({
+    id,
+    isNew: true,
+    fields: { name: id, notes, transformers: ONE_TRANSFORMER },
+  });
 
 function smallWorkshop(seed) {
   const records = generateRecords({ projects: 2, segments: 2, entries: 1, seed });
@@ -29,13 +40,15 @@ function smallWorkshop(seed) {
   return records;
 }
 
+const REWIRINGS = [[{ was: 1, feeds: [1, 2] }], [{ feeds: [2] }, { was: 1, feeds: [1] }]];
+
 // `pick` names a record of a collection; `random` supplies everything else.
 const COMMANDS = {
   'add a project': (pick, random) => newProject(random.id()),
   'edit a project': (pick, random) =>
     projects.saveProject({
       id: pick('projects').id,
-      fields: { notes: 'é'.repeat(random.between(1, 500)) },
+      fields: { notes: 'é'.repeat(random.between(1, 500)), transformers: random.oneOf(REWIRINGS) },
     }),
   'move a project': (pick) => {
     const { id, status } = pick('projects');
@@ -43,7 +56,7 @@ const COMMANDS = {
   },
   'undo a move': (pick) => {
     const after = pick('projects');
-    return projects.undoStatusChange({ id: after.id, before: { status: 'archived' }, after });
+    return projects.undoChange({ before: { ...after, status: 'archived' }, after, segments: [] });
   },
   'repeat a project': (pick) => projects.repeatProject({ sourceId: pick('projects').id }),
   'delete a project': (pick) => projects.deleteProject(pick('projects')),
@@ -68,8 +81,7 @@ const COMMANDS = {
   'move a segment': (pick) => segments.moveSegment({ id: pick('segments').id, toIndex: 1 }),
   'delete a segment': (pick) => segments.deleteSegment(pick('segments')),
   'edit a tube': (pick) =>
-    library.saveLibraryItem({
-      collection: 'tubes',
+    library.saveTube({
       id: pick('tubes').id,
       fields: { notes: 'Low' },
     }),

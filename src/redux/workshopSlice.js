@@ -6,6 +6,7 @@ const slice = createSlice({
     workshop: null,
     readProblem: null,
     phoneNotes: {},
+    lastLengthUnit: null,
     copies: { list: [], hasFailed: false, flaw: null },
   },
   reducers: {
@@ -18,9 +19,10 @@ const slice = createSlice({
     },
     readFailed: (state, { payload }) =>
       void Object.assign(state, { workshop: null, readProblem: payload }),
+    lengthUnitUsed: (state, { payload }) => void (state.lastLengthUnit = payload),
     copiesChanged: (state, { payload }) => void Object.assign(state.copies, payload),
   },
 });
 
-export const { workshopStored, readFailed, copiesChanged } = slice.actions;
+export const { workshopStored, readFailed, copiesChanged, lengthUnitUsed } = slice.actions;
 export const workshopReducer = slice.reducer;

@@ -2,18 +2,20 @@ import styled from 'styled-components/native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { radius, space, touch } from '../theme';
+import { color, radius, space, touch } from '../theme';
 
 const Line = styled(Touchable)`
   min-height: ${touch};
   flex-direction: row;
   align-items: center;
   gap: ${space('m')};
+  padding: ${space('m')} ${space('l')};
+  background-color: ${color('surface')};
 `;
 
 const Square = styled.View`
-  width: 28px;
-  height: 28px;
+  width: 24px;
+  height: 24px;
   align-items: center;
   justify-content: center;
   border-radius: ${radius('s')};
@@ -25,7 +27,7 @@ const Square = styled.View`
 export function CheckField({ label, value, onChange }) {
   return (
     <Line role="checkbox" aria-label={label} aria-checked={value} onPress={() => onChange(!value)}>
-      <Square $on={value}>{value && <Icon name="check" tone="surface" size={20} />}</Square>
+      <Square $on={value}>{value && <Icon name="check" tone="surface" size={18} />}</Square>
       <Text>{label}</Text>
     </Line>
   );

@@ -4,7 +4,7 @@ import { OpenerField } from './Field';
 
 export function DateField({ kind, value, onChange, onBlur, isClearable, ...field }) {
   const { mode, toDate, fromDate, format } = kind;
-  const { toast } = useFeedback();
+  const { showFailure } = useFeedback();
 
   const openDialog = (dialogMode, start, onSet) =>
     DateTimePickerAndroid.open({
@@ -13,7 +13,7 @@ export function DateField({ kind, value, onChange, onBlur, isClearable, ...field
       positiveButton: { label: 'Set' },
       onValueChange: (event, date) => onSet(date),
       onDismiss: onBlur,
-      onError: () => toast('The date picker could not open. Try again.'),
+      onError: () => showFailure('The date picker could not open. Try again.'),
     });
 
   function set(date) {
@@ -23,10 +23,9 @@ export function DateField({ kind, value, onChange, onBlur, isClearable, ...field
 
   // Android has no dialog for both, so the time follows the day.
   const open = () =>
-    openDialog('date', value ? toDate(value) : new Date(), (day) => {
-      set(day);
-      if (mode === 'datetime') openDialog('time', day, set);
-    });
+    openDialog('date', value ? toDate(value) : new Date(), (day) =>
+      mode === 'datetime' ? openDialog('time', day, set) : set(day),
+    );
 
   return (
     <OpenerField

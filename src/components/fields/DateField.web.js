@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { textStyle } from '../Text';
-import { Box, ClearButton, Field } from './Field';
+import { Row } from '../layout';
+import { ClearButton, Field, controlStyle } from './Field';
 
 const INPUTS = {
   date: { type: 'date', max: '9999-12-31' },
@@ -11,7 +12,17 @@ const INPUTS = {
 // A half-typed date reads as '', like a cleared one. This value fails the schema instead.
 const HALF_TYPED = 'half typed';
 
-export function DateField({ kind, label, error, value, onChange, onBlur, isClearable, ref }) {
+export function DateField({
+  kind,
+  label,
+  error,
+  warning,
+  value,
+  onChange,
+  onBlur,
+  isClearable,
+  ref,
+}) {
   const { mode, toWallClock, fromWallClock } = kind;
   const theme = useTheme();
   const { fontFamily, fontSize, color } = textStyle(theme);
@@ -30,8 +41,8 @@ export function DateField({ kind, label, error, value, onChange, onBlur, isClear
 
   const [initial] = useState(value && toWallClock(value));
   return (
-    <Field {...{ label, error }}>
-      <Box $hasError={Boolean(error)}>
+    <Field {...{ label, error, warning }}>
+      <Row gap={null}>
         <input
           key={timesCleared}
           ref={ref}
@@ -48,15 +59,15 @@ export function DateField({ kind, label, error, value, onChange, onBlur, isClear
             ...{ fontFamily, fontSize, color },
             flex: 1,
             minWidth: 0,
-            minHeight: theme.touch,
-            padding: `0 ${theme.space.m}px`,
+            ...controlStyle(theme),
+            boxSizing: 'border-box',
             border: 0,
-            borderRadius: theme.radius.m,
+            outline: 0,
             background: 'none',
           }}
         />
         {Boolean(isClearable && value) && <ClearButton label={label} onPress={clear} />}
-      </Box>
+      </Row>
     </Field>
   );
 }

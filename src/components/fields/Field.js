@@ -1,52 +1,69 @@
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Fill, Row, Stack } from '../layout';
-import { color, radius, space, touch } from '../theme';
+import { Fill, Row } from '../layout';
+import { themedStyles } from '../themedStyles';
+import { useAnnouncement } from '../useAnnouncement';
 
-/** A label, a control, and under it the error or else a warning, then a hint. */
-export function Field({ label, error, warning, hint, children }) {
-  const message = error ?? warning;
+/** A control reaches up behind its label, so that the whole cell takes a tap. */
+export const controlStyle = ({ space }) => ({
+  marginTop: -28,
+  paddingTop: 28,
+  paddingBottom: space.s,
+  paddingLeft: space.l,
+  paddingRight: space.l,
+  minHeight: 58,
+});
+
+const useStyles = themedStyles((theme) => ({
+  cell: { flexGrow: 1, paddingTop: theme.space.s, backgroundColor: theme.colors.surface },
+  label: { paddingHorizontal: theme.space.l },
+  note: { paddingHorizontal: theme.space.l, paddingBottom: theme.space.s },
+  underline: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 2,
+    backgroundColor: theme.colors.accent,
+  },
+  wrong: { backgroundColor: theme.colors.danger },
+  opener: { ...controlStyle(theme), flex: 1 },
+}));
+
+export function FieldNote({ text, tone = 'muted', role }) {
+  useAnnouncement(role && text);
   return (
-    <Stack $gap="xs">
-      <Text variant="label">{label}</Text>
-      {children}
-      {Boolean(message) && (
-        <Text role="alert" aria-live="polite" variant="label" tone={error ? 'danger' : 'accent'}>
-          {message}
-        </Text>
-      )}
-      {Boolean(hint) && (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      )}
-    </Stack>
+    <Text role={role} variant="small" tone={tone} style={useStyles().note}>
+      {text}
+    </Text>
   );
 }
 
-const edgeOf = ({ theme, $hasError, $isFocused }) =>
-  theme.colors[$hasError ? 'danger' : $isFocused ? 'accent' : 'outline'];
+/** A cell of a Group: a label, a control, and under it the error or else a warning, then a hint. */
+export function Field({ label, error, warning, hint, isFocused, children }) {
+  const styles = useStyles();
+  const message = error ?? warning;
+  return (
+    <View style={styles.cell}>
+      <Text variant="small" tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+      {Boolean(message) && (
+        <FieldNote role="alert" text={message} tone={error ? 'danger' : 'warning'} />
+      )}
+      {Boolean(hint) && <FieldNote text={hint} />}
+      {Boolean(isFocused || error) && <View style={[styles.underline, error && styles.wrong]} />}
+    </View>
+  );
+}
 
-export const Box = styled.View`
-  min-height: ${touch};
-  flex-direction: row;
-  align-items: center;
-  border-width: 1px;
-  border-color: ${edgeOf};
-  border-radius: ${radius('m')};
-  background-color: ${color('surface')};
-`;
-
-const Line = styled(Row)`
-  flex: 1;
-  padding: ${space('m')};
-`;
-
-export const ValueLine = ({ text, detail, placeholder, icon }) => (
-  <Line>
+export const ValueLine = ({ text, detail, placeholder, before, icon }) => (
+  <Row>
+    {before}
     <Fill>
       <Text tone={text ? 'text' : 'muted'}>{text || placeholder}</Text>
       {Boolean(detail) && (
@@ -55,36 +72,43 @@ export const ValueLine = ({ text, detail, placeholder, icon }) => (
         </Text>
       )}
     </Fill>
-    <Icon name={icon} tone="muted" size={20} />
-  </Line>
+    {icon && <Icon name={icon} tone="muted" size={18} />}
+  </Row>
 );
-
-const Opener = styled(Touchable)`
-  flex: 1;
-  min-height: ${touch};
-  flex-direction: row;
-`;
 
 export const ClearButton = ({ label, onPress }) => (
   <IconButton label={`Clear ${label.toLowerCase()}`} icon="close" tone="muted" onPress={onPress} />
 );
 
 /** A field whose value is chosen elsewhere: in a picker or on another screen. */
-export function OpenerField({ label, error, hint, onOpen, onClear, ref, children, ...value }) {
+export function OpenerField({
+  label,
+  error,
+  warning,
+  icon,
+  onOpen,
+  onClear,
+  ref,
+  children,
+  ...value
+}) {
+  const { opener } = useStyles();
+  const canClear = Boolean(value.text && onClear);
   return (
-    <Field {...{ label, error, hint }}>
-      <Box $hasError={Boolean(error)}>
-        <Opener
+    <Field {...{ label, error, warning }}>
+      <Row gap={null}>
+        <Touchable
           ref={ref}
           aria-label={[label, value.text || value.placeholder, value.detail]
             .filter(Boolean)
             .join(', ')}
+          style={opener}
           onPress={onOpen}
         >
-          <ValueLine {...value} />
-        </Opener>
-        {Boolean(value.text && onClear) && <ClearButton label={label} onPress={onClear} />}
-      </Box>
+          <ValueLine {...value} icon={!canClear && icon} />
+        </Touchable>
+        {canClear && <ClearButton label={label} onPress={onClear} />}
+      </Row>
       {children}
     </Field>
   );

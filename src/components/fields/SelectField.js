@@ -2,24 +2,25 @@ import { Platform } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { useTheme } from 'styled-components/native';
 import { textStyle } from '../Text';
-import { Fill } from '../layout';
-import { Box, Field, ValueLine } from './Field';
+import { changedUnderFinger } from '../taps/strayTouches';
+import { Field, ValueLine, controlStyle } from './Field';
 
 const NO_PLACEHOLDER = {};
 
 function stylesFor(theme) {
   const { fontFamily, fontSize, color } = textStyle(theme);
-  const line = { flexDirection: 'row', minHeight: theme.touch };
+  const control = controlStyle(theme);
   return {
     // With the New Architecture, iOS opens the picker only if touches pass through the input.
-    inputIOSContainer: { ...line, pointerEvents: 'none' },
-    inputAndroidContainer: line,
+    inputIOSContainer: { ...control, pointerEvents: 'none' },
+    inputAndroidContainer: control,
     inputWeb: {
       ...{ fontFamily, fontSize, color },
-      minHeight: theme.touch,
-      marginHorizontal: theme.space.s,
+      ...control,
+      paddingLeft: theme.space.m,
+      marginRight: theme.space.m,
       borderWidth: 0,
-      backgroundColor: theme.colors.surface,
+      backgroundColor: 'transparent',
     },
   };
 }
@@ -41,22 +42,20 @@ export function SelectField({ label, error, hint, choices, value, onChange }) {
       : { pickerProps: name, fixAndroidTouchableBug: true };
   return (
     <Field {...{ label, error, hint }}>
-      <Box $hasError={Boolean(error)}>
-        <Fill>
-          <PickerSelect
-            items={Object.entries(choices).map(([key, text]) => ({ key, value: key, label: text }))}
-            placeholder={NO_PLACEHOLDER}
-            value={value}
-            // It also reports a value that it was just given.
-            onValueChange={(chosen) => chosen !== value && onChange(chosen)}
-            darkTheme={theme.isDark}
-            style={stylesFor(theme)}
-            {...naming}
-          >
-            <ValueLine text={choices[value]} icon="down" />
-          </PickerSelect>
-        </Fill>
-      </Box>
+      <PickerSelect
+        items={Object.entries(choices).map(([key, text]) => ({ key, value: key, label: text }))}
+        placeholder={NO_PLACEHOLDER}
+        value={value}
+        // It also reports a value that it was just given.
+        onValueChange={(chosen) => chosen !== value && onChange(chosen)}
+        onOpen={changedUnderFinger}
+        onClose={changedUnderFinger}
+        darkTheme={theme.isDark}
+        style={stylesFor(theme)}
+        {...naming}
+      >
+        <ValueLine text={choices[value]} icon="down" />
+      </PickerSelect>
     </Field>
   );
 }

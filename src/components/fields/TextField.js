@@ -1,108 +1,130 @@
 import { useState } from 'react';
-import { Platform, TextInput } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { Platform, TextInput, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { MAX_TEXT_SCALE, Text, textStyle } from '../Text';
 import { typed } from '../taps/strayTouches';
-import { space, touch } from '../theme';
-import { Box, Field } from './Field';
+import { themedStyles } from '../themedStyles';
+import { Field, controlStyle } from './Field';
 
 const KEYBOARDS = {
-  text: {},
   whole: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
-  // The decimal pad has no slash or space, which 3 1/2 needs.
-  fraction: {
+  // For 3' 6", 3 1/2 and 5E-4. On Android this is the full keyboard with its row of digits.
+  figures: {
     autoCorrect: false,
-    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' }),
+    autoCapitalize: 'none',
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' }),
   },
 };
 
-const Input = styled(TextInput)`
-  flex: 1;
-  min-width: 0px;
-  min-height: ${(props) => (props.multiline ? '104px' : touch(props))};
-  padding: ${space('m')};
-  outline-width: 0px;
-  outline-style: solid;
-`;
-
-const Side = styled.View`
-  padding: 0 ${space('m')};
-`;
-
-const Before = styled(Side)`
-  padding-right: 0px;
-`;
-
-function InputBox({ label, hasError, before, after, onChange, onBlur, ...props }) {
-  const theme = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+const useStyles = themedStyles((theme) => {
   const { fontFamily, fontSize, color } = textStyle(theme);
+  return {
+    input: { fontFamily, fontSize, color, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+    line: {
+      flexDirection: 'row',
+      flexWrap: theme.roomScale > 1 ? 'wrap' : 'nowrap',
+      alignItems: 'center',
+    },
+    inCell: {
+      ...controlStyle(theme),
+      paddingRight: theme.space.xs,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 80 * theme.roomScale,
+    },
+    beside: { flexShrink: 0, paddingRight: theme.space.m, paddingBottom: theme.space.s },
+    tall: { minHeight: 112 },
+    searchBox: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: theme.space.m,
+      borderRadius: theme.radius.m,
+      backgroundColor: theme.colors.surface,
+    },
+    search: { flex: 1, minHeight: theme.touch, paddingHorizontal: theme.space.m },
+  };
+});
+
+function BareInput({ label, style, onChange, ...props }) {
+  const { colors } = useTheme();
   return (
-    <Box $hasError={hasError} $isFocused={isFocused}>
-      {before}
-      <Input
-        aria-label={label}
-        aria-invalid={hasError}
-        autoComplete="off"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        placeholderTextColor={theme.colors.muted}
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        style={{ fontFamily, fontSize, color }}
-        onChangeText={(text) => {
-          typed();
-          onChange(text);
-        }}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
-        {...props}
-      />
-      {after}
-    </Box>
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      placeholderTextColor={colors.muted}
+      style={[useStyles().input, style]}
+      onChangeText={(text) => {
+        typed();
+        onChange(text);
+      }}
+      {...props}
+    />
   );
 }
 
-export function TextField({ label, error, warning, hint, unit, keyboard = 'text', ...props }) {
-  const unitText = Boolean(unit) && (
-    <Side aria-hidden>
-      <Text tone="muted">{unit}</Text>
-    </Side>
-  );
+/** With `onNext`, the keyboard's return key says Next, and leaves the keyboard up. */
+export function TextField({
+  label,
+  error,
+  warning,
+  hint,
+  keyboard,
+  unit,
+  after,
+  onBlur,
+  onNext,
+  ...props
+}) {
+  const { line, inCell, tall, beside } = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field {...{ label, error, warning, hint }}>
-      <InputBox
-        label={label}
-        hasError={Boolean(error)}
-        after={unitText}
-        {...KEYBOARDS[keyboard]}
-        {...props}
-      />
+    <Field {...{ label, error, warning, hint, isFocused }}>
+      <View style={line}>
+        <BareInput
+          label={label}
+          aria-invalid={Boolean(error)}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          style={[inCell, props.multiline && tall]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          {...(onNext && { enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: onNext })}
+          {...KEYBOARDS[keyboard]}
+          {...props}
+        />
+        {Boolean(unit) && (
+          <Text variant="small" tone="muted" style={beside}>
+            {unit}
+          </Text>
+        )}
+        {after}
+      </View>
     </Field>
   );
 }
 
-export function SearchBox({ label, placeholder = label, value, onChange }) {
+export function SearchBox({ label, placeholder, value, onChange }) {
+  const { searchBox, search } = useStyles();
   return (
-    <InputBox
-      {...{ label, placeholder, value, onChange }}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      before={
-        <Before>
-          <Icon name="search" tone="muted" size={20} />
-        </Before>
-      }
-      after={
-        value !== '' && (
-          <IconButton label="Clear search" icon="close" tone="muted" onPress={() => onChange('')} />
-        )
-      }
-    />
+    <View style={searchBox}>
+      <Icon name="search" tone="muted" size={20} />
+      <BareInput
+        {...{ label, value, onChange }}
+        placeholder={placeholder ?? label}
+        style={search}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {value !== '' && (
+        <IconButton label="Clear search" icon="close" tone="muted" onPress={() => onChange('')} />
+      )}
+    </View>
   );
 }

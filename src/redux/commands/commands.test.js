@@ -1,7 +1,7 @@
 import { CASES, REFUSALS, START } from '../../../testing/commandCases';
 import { inKeyOrder } from '../../../testing/records';
-import { launchWith } from '../../../testing/storeDriver';
-import { changeStatus, saveProject, undoStatusChange } from './projects';
+import { ONE_TRANSFORMER, launchWith } from '../../../testing/storeDriver';
+import { changeStatus, saveProject, undoChange } from './projects';
 
 async function expectRecords(app, records) {
   expect(inKeyOrder(await app.stored())).toEqual(inKeyOrder(records));
@@ -37,7 +37,12 @@ test.each(Object.entries(REFUSALS))('%s is refused', async (name, [command, caus
 test('Undo is refused after a later change to the date', async () => {
   const app = await launchWith(START);
   const change = await app.dispatch(changeStatus({ id: 'Arrow', status: 'installed' }));
-  await app.dispatch(saveProject({ id: 'Arrow', fields: { installDate: '2026-12-24' } }));
-  await expect(app.dispatch(undoStatusChange(change))).rejects.toThrow('has changed since');
+  await app.dispatch(
+    saveProject({
+      id: 'Arrow',
+      fields: { installDate: '2026-12-24', transformers: ONE_TRANSFORMER },
+    }),
+  );
+  await expect(app.dispatch(undoChange(change))).rejects.toThrow('has changed since');
   expect(app.shown().projects[0]).toMatchObject({ status: 'installed', installDate: '2026-12-24' });
 });

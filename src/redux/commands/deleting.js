@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../rules/records/collections';
 import { BLOCKED, DELETED_TOO, REFERENCES, projectIdsUsing } from '../rules/records/references';
 import { refusal } from '../rules/refusal';
+import { familyOf, projectTitle } from '../rules/trade/family';
 import { inUseMessage } from '../rules/trade/library';
 import { existing } from './command';
 
@@ -10,7 +11,8 @@ export function deleteRecord(records, collection, key) {
   const users = [...projectIdsUsing(collection, key, records.where)];
   if (users.length > 0) {
     const projects = users.map((id) => records.get('projects', id));
-    throw refusal(inUseMessage(COLLECTIONS[collection].noun, projects));
+    const titleOf = (project) => projectTitle(familyOf(records, project), project);
+    throw refusal(inUseMessage(COLLECTIONS[collection].noun, projects, titleOf));
   }
   records.delete(collection, record);
   for (const { from, field, to, onDelete } of REFERENCES) {

@@ -1,14 +1,20 @@
 import { linkKey } from '../rules/records/collections';
+import { projectIdsUsing } from '../rules/records/references';
+import { glassKindOf } from '../rules/trade/library';
 import { command, markUpdated, saveChecked, saveForm } from './command';
 import { deleteRecord } from './deleting';
+import { changingGlass } from './glass';
 
-/** Saves a tube or a hardware item. */
-export const saveLibraryItem = command(
-  'save the item',
-  (records, { collection, ...form }, { now }) =>
-    saveForm(records, collection, form, {
-      ifNew: collection === 'tubes' ? { createdAt: now } : {},
-    }),
+export const saveTube = command('save the tube', (records, form, { now }) => {
+  const saved = records.get('tubes', form.id);
+  const isOtherGlass = saved && glassKindOf(saved) !== glassKindOf({ ...saved, ...form.fields });
+  changingGlass(records, isOtherGlass ? projectIdsUsing('tubes', form.id, records.where) : [], () =>
+    saveForm(records, 'tubes', form, { ifNew: { createdAt: now } }),
+  );
+});
+
+export const saveHardware = command('save the hardware item', (records, form) =>
+  saveForm(records, 'hardware', form),
 );
 
 export const deleteLibraryItem = command('delete the item', (records, { collection, id }) =>

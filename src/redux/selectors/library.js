@@ -1,13 +1,13 @@
 import { projectIdsUsing } from '../rules/records/references';
 import { manufacturersOf } from '../rules/trade/library';
-import { hardwareOrder, newestProjectFirst, tubeOrder } from '../rules/trade/order';
+import { hardwareOrder, newestCreatedFirst, tubeOrder } from '../rules/trade/order';
 import { where } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createSelector } from './workshop';
 
 const tubesInOrder = createSortedView(tubeOrder);
 const hardwareInOrder = createSortedView(hardwareOrder);
-const projectsInOrder = createSortedView(newestProjectFirst);
+const projectsInOrder = createSortedView(newestCreatedFirst);
 
 export const selectTubes = (state) => tubesInOrder(state.workshop.tubes);
 export const selectHardware = (state) => hardwareInOrder(state.workshop.hardware);

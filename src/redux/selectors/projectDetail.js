@@ -1,54 +1,44 @@
-import { differencesBetween, reasonToRecheckMaximum } from '../rules/trade/differences';
-import { hardwareOrder, newestEntryFirst, newestProjectFirst } from '../rules/trade/order';
+import { cachedByIdentity } from '../rules/cache';
+import { buildOf } from '../rules/trade/build';
+import { differencesBetween } from '../rules/trade/differences';
+import { newestEntryFirst } from '../rules/trade/order';
 import { inLayoutOrder } from '../rules/trade/segments';
-import { get, where } from '../storage/lookup';
-import { createSelector, selectWorkshop } from './workshop';
+import { get, readerOf, where } from '../storage/lookup';
+import { selectFamily } from './families';
+import { selectSettings } from './workshop';
 
-const segmentsOf = (workshop, projectId) =>
-  inLayoutOrder(where(workshop, 'segments', 'projectId', projectId));
-
-export const selectSegmentsOf = createSelector([selectWorkshop, (state, id) => id], segmentsOf);
-
-function buildOf(workshop, project) {
-  const withHardware = (part) => ({
-    ...part,
-    hardware: get(workshop, 'hardware', part.hardwareId),
-  });
-  return {
-    project,
-    segments: segmentsOf(workshop, project.id).map((segment) => ({
-      ...withHardware(segment),
-      tube: get(workshop, 'tubes', segment.tubeId),
-    })),
-    links: where(workshop, 'projectHardware', 'projectId', project.id)
-      .map(withHardware)
-      .sort((a, b) => hardwareOrder(a.hardware, b.hardware)),
+/** Remembers each project's result until the records change, since several can be open at once. */
+function forEachProject(select) {
+  const resultsFor = cachedByIdentity(() => new Map());
+  return ({ workshop }, id) => {
+    const results = resultsFor(workshop);
+    if (!results.has(id)) results.set(id, select(workshop, id));
+    return results.get(id);
   };
 }
 
-function originOf(workshop, build) {
-  const project = get(workshop, 'projects', build.project.sourceProjectId);
-  if (!project) return null;
-  const source = buildOf(workshop, project);
-  return {
-    project,
-    differences: differencesBetween(source, build),
-    recheckReason: reasonToRecheckMaximum(source, build),
-  };
-}
+export const selectSegmentsOf = forEachProject((workshop, id) =>
+  inLayoutOrder(where(workshop, 'segments', 'projectId', id)),
+);
 
-function detailOf(workshop, id) {
+/** Undefined once the project is deleted. */
+export const selectBuild = forEachProject((workshop, id) => {
   const project = get(workshop, 'projects', id);
-  if (!project) return null;
-  const build = buildOf(workshop, project);
-  return {
-    ...build,
-    entries: where(workshop, 'serviceEntries', 'projectId', id).sort(newestEntryFirst),
-    origin: originOf(workshop, build),
-    repeats: where(workshop, 'projects', 'sourceProjectId', id).sort(newestProjectFirst),
-  };
-}
+  return project && buildOf(readerOf(workshop), project);
+});
 
-/** A selector of all that a project's screen shows; null once the project is deleted. */
-export const createProjectDetailSelector = (id) =>
-  createSelector([selectWorkshop], (workshop) => detailOf(workshop, id));
+/** A build with its `entries` and `family` and, for a repeat, its `source` and `differences`. */
+export const selectProjectDetail = forEachProject((workshop, id) => {
+  const state = { workshop };
+  const build = selectBuild(state, id);
+  const source = build && selectBuild(state, build.project.sourceProjectId);
+  return (
+    build && {
+      ...build,
+      entries: where(workshop, 'serviceEntries', 'projectId', id).reverse().sort(newestEntryFirst),
+      family: selectFamily(state, build.project),
+      source: source?.project,
+      differences: source && differencesBetween(source, build, selectSettings(state)),
+    }
+  );
+});

@@ -1,8 +1,11 @@
+import { joinParts } from '../rules/format/text';
+import { tubeName } from '../rules/trade/library';
 import { newestEntryFirst } from '../rules/trade/order';
-import { filterEntries, isOpenLeak } from '../rules/trade/service';
-import { where } from '../storage/lookup';
+import { filterEntries, isOpenLeak, lastGaugeUnit } from '../rules/trade/service';
+import { list, where } from '../storage/lookup';
+import { selectProjectTitle } from './families';
 import { createSortedView } from './sortedView';
-import { createCounter, createSelector } from './workshop';
+import { createCounter, createSelector, selectRecord, selectSettings } from './workshop';
 
 const entriesInOrder = createSortedView(newestEntryFirst);
 
@@ -15,3 +18,22 @@ export const selectServiceLog = createSelector(
 
 export const selectEntryCountFor = (state, field, id) =>
   where(state.workshop, 'serviceEntries', field, id).length;
+
+export const selectLastGaugeUnit = (state) =>
+  lastGaugeUnit(list(state.workshop, 'serviceEntries')) ?? selectSettings(state).pressureUnit;
+
+/** What an entry is about, in words. */
+export function selectSubject(
+  state,
+  { projectId, segmentId, tubeId, formerSubject },
+  hidesProject,
+) {
+  const project = !hidesProject && selectRecord(state, 'projects', projectId);
+  const tube = selectRecord(state, 'tubes', tubeId);
+  return joinParts(
+    project && selectProjectTitle(state, project),
+    selectRecord(state, 'segments', segmentId)?.label,
+    formerSubject && `${formerSubject} (deleted)`,
+    tube && tubeName(tube),
+  );
+}

@@ -13,7 +13,7 @@ function placeFor(sorted, record, compare, low) {
 function merged(sorted, added, compare) {
   const all = [];
   let taken = 0;
-  for (const record of added.sort(compare)) {
+  for (const record of added.reverse().sort(compare)) {
     const place = placeFor(sorted, record, compare, taken);
     while (taken < place) all.push(sorted[taken++]);
     all.push(record);
@@ -29,6 +29,7 @@ function pagesOnlyIn(pages, otherPages) {
 /**
  * A function from a collection's pages to its included records, in order. It sorts once, and
  * after a save moves only the records that changed. Its result is the same array until one does.
+ * Of records that tie, the last stored comes first.
  */
 export function createSortedView(compare, include = () => true) {
   let seenPages = [];

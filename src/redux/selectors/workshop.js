@@ -20,6 +20,13 @@ export const selectRecord = (state, collection, key) => get(state.workshop, coll
 export const selectSettings = (state) =>
   selectRecord(state, 'settings', SETTINGS_KEY) ?? DEFAULT_SETTINGS;
 
+/** The unit of the project's last new segment, unless the setting has changed since. */
+export function selectLengthUnit(state, projectId) {
+  const [last, { segmentEntryUnit }] = [state.lastLengthUnit, selectSettings(state)];
+  const stillHolds = last && last.projectId === projectId && last.setting === segmentEntryUnit;
+  return stillHolds ? last.unit : segmentEntryUnit;
+}
+
 export const selectLists = ({ workshop }) => workshop && listsOf(workshop);
 
 /** A selector that counts a collection's matching records, recounting only pages that changed. */

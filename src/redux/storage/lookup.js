@@ -42,8 +42,19 @@ export const list = (workshop, collection) => flatten(workshop[collection]);
 
 export function where(workshop, collection, field, value) {
   const groupsOf = indexerFor(`${collection}.${field}`, (page) => groupBy(page, field));
-  return flatten(workshop[collection].map((page) => groupsOf(page).get(value) ?? []));
+  let found = [];
+  for (const page of workshop[collection]) {
+    const group = groupsOf(page).get(value);
+    if (group) found = found.concat(group);
+  }
+  return found;
 }
+
+/** Reads a workshop as a transaction does, for the rules that take either. */
+export const readerOf = (workshop) => ({
+  get: (collection, key) => get(workshop, collection, key),
+  where: (collection, field, value) => where(workshop, collection, field, value),
+});
 
 export const listsOf = (workshop) => mapCollections((name) => list(workshop, name));
 

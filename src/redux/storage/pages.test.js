@@ -1,5 +1,5 @@
 import { aProject, recordsOf } from '../../../testing/records';
-import { launchWith } from '../../../testing/storeDriver';
+import { ONE_TRANSFORMER as transformers, launchWith } from '../../../testing/storeDriver';
 import { saveProject } from '../commands/projects';
 
 // Pages here hold 700 characters, and each of these projects takes about 150.
@@ -13,12 +13,12 @@ const idsByPage = ({ storage }) =>
 test('a record that fits on no page opens a new one', async () => {
   const app = await launchFull();
   expect(idsByPage(app)).toEqual(['projects a b c d']);
-  await app.dispatch(saveProject({ id: 'e', isNew: true, fields: { name: 'e' } }));
+  await app.dispatch(saveProject({ id: 'e', isNew: true, fields: { name: 'e', transformers } }));
   expect(idsByPage(app)).toEqual(['projects a b c d', 'projects.1 e']);
 });
 
 test('a page that outgrows its size splits', async () => {
   const app = await launchFull();
-  await app.dispatch(saveProject({ id: 'a', fields: { notes: 'x'.repeat(250) } }));
+  await app.dispatch(saveProject({ id: 'a', fields: { notes: 'x'.repeat(250), transformers } }));
   expect(idsByPage(app)).toEqual(['projects a b', 'projects.1 c d']);
 });

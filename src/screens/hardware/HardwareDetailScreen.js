@@ -13,7 +13,6 @@ export function HardwareDetailScreen({ route }) {
       collection="hardware"
       item={item}
       title="Hardware item"
-      name={item.name}
       formScreen="HardwareForm"
       facts={{ Type: HARDWARE_TYPES[item.type], Rating: hardwareRating(item) }}
     />

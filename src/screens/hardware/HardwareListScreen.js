@@ -1,26 +1,29 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { List, ListRow } from '../../components/List';
-import { hardwareDetails } from '../../redux/rules/trade/library';
-import { selectHardware } from '../../redux/selectors/library';
+import { selectMatchingHardware } from '../../redux/selectors/matches';
+import { SearchList } from '../shared/SearchList';
 import { DrawerScreen } from '../shared/frames';
 
 export function HardwareListScreen({ navigation }) {
-  const items = useSelector(selectHardware);
-  const add = () => navigation.navigate('HardwareForm');
+  const [query, setQuery] = useState('');
+  const records = useSelector((state) => selectMatchingHardware(state, query));
+
+  function add() {
+    // A search could hide the new item.
+    setQuery('');
+    navigation.navigate('HardwareForm');
+  }
+
   return (
     <DrawerScreen title="Hardware" addLabel="Add hardware" onAdd={add}>
-      <List
-        data={items}
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            details={[hardwareDetails(item)]}
-            onPress={() => navigation.navigate('HardwareDetail', { id: item.id })}
-          />
-        )}
-        ListEmptyComponent={
+      <SearchList
+        collection="hardware"
+        {...{ records, query }}
+        onSearch={setQuery}
+        onOpen={(id) => navigation.navigate('HardwareDetail', { id })}
+        empty={
           <EmptyState
             icon="bolt"
             title="No hardware yet"

@@ -11,6 +11,7 @@ import { HardwareListScreen } from '../hardware/HardwareListScreen';
 import { ProjectDetailScreen } from '../projects/detail/ProjectDetailScreen';
 import { ProjectFormScreen } from '../projects/form/ProjectFormScreen';
 import { ProjectListScreen } from '../projects/list/ProjectListScreen';
+import { BuildSheetScreen } from '../projects/BuildSheetScreen';
 import { ReorderScreen } from '../projects/segments/ReorderScreen';
 import { SegmentFormScreen } from '../projects/segments/SegmentFormScreen';
 import { ServiceFormScreen } from '../service/ServiceFormScreen';
@@ -72,6 +73,7 @@ const STACKED = {
   HardwareLink: HardwareLinkScreen,
   ServiceForm: ServiceFormScreen,
   SafetyCopies: SafetyCopiesScreen,
+  BuildSheet: BuildSheetScreen,
   Picker: PickerScreen,
   Reorder: ReorderScreen,
 };

@@ -64,7 +64,7 @@ export function Sidebar({ state, navigation }) {
             onPress={() => open(name)}
           >
             <Icon name={icon} tone={isOn ? 'accent' : 'muted'} />
-            <Words $gap="xs">
+            <Words>
               <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'accent' : 'text'}>
                 {label}
               </Text>

@@ -16,6 +16,7 @@ const config = {
     ProjectDetail: 'project',
     ProjectForm: 'project/edit',
     SegmentForm: 'project/segment',
+    BuildSheet: 'project/sheet',
     Reorder: 'project/reorder',
     HardwareLink: 'project/hardware',
     TubeDetail: 'tubes/item',

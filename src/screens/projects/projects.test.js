@@ -35,7 +35,7 @@ test('two quick taps make one repeat, which changes alone and says how', async (
   await app.tap('Shaft');
   await app.type('Length', '4');
   await app.tap('Save');
-  await app.see('Segment “Shaft”: length 1.235 ft → 4 ft');
+  await app.see('Segment “Shaft”: length 1.235 to 4 ft');
   expect((await app.stored()).segments.map(({ lengthFt }) => lengthFt)).toEqual([1.23456, 4]);
 });
 
@@ -51,7 +51,7 @@ test('Discard leaves the form and saves nothing', async () => {
 test('Clear removes the installation date', async () => {
   await app.openArrow({ installDate: '2027-03-05' });
   await app.tapEach('Edit', 'Clear installation date', 'Save');
-  await app.see('No installation date');
+  await app.see('Active · No installation date');
 });
 
 test.each([
@@ -83,25 +83,25 @@ test('a search lists matches from other tabs below its own', async () => {
 test('a repeat on another transformer asks for its maximum footage to be rechecked', async () => {
   await app.openArrow({ transformerKv: 9, transformerMa: 30, transformerMaxFt: 20 });
   await app.tapEach('Duplicate as repeat order', 'Edit');
-  await app.seeNo(/The rating has changed/);
+  await app.seeNo(/The build has changed/);
   await app.type('Transformer kV', '12');
-  await app.see(/The rating has changed/);
+  await app.see(/The build has changed/);
   await app.tap('Save');
   await app.see('Recheck the maximum footage');
   await app.tap('Edit maximum footage');
   await app.type('Maximum footage', '30');
   await app.tap('Save');
-  await app.see('Maximum footage: 20 ft → 30 ft');
+  await app.see('Maximum footage: 20 to 30 ft');
   await app.seeNo('Recheck the maximum footage');
 });
 
 test.each([
   ['its details are checked', ['Check details', 'Save']],
   ['its glass changes', ['Shaft', 'Delete', 'Delete segment']],
-])('a repeat says what was copied until %s', async (name, taps) => {
+])('a repeat says that it is new until %s', async (name, taps) => {
   await app.openArrow({}, WITH_SHAFT);
   await app.tap('Duplicate as repeat order');
-  await app.see(/^Copied the project and 1 segment\./);
+  await app.see('Repeat order created');
   await app.tapEach(...taps);
   await app.see('Arrow (repeat)');
   await app.seeNo('Repeat order created');
@@ -122,4 +122,24 @@ test('a project added from a search in another tab is shown', async () => {
   await app.tapEach('Save', 'Back');
   await app.see('Projects');
   await app.see('Arrow');
+});
+
+test('installing an overdue job keeps its date, says so, and offers today', async () => {
+  const stored = async () => (await app.stored()).projects[0];
+  await app.openArrow({ installDate: '2026-12-29' });
+  await app.tap('Mark installed');
+  await app.see('Kept the date, Dec 29, 2026');
+  await app.tap('Use today');
+  expect(await stored()).toMatchObject({ status: 'installed', installDate: '2027-01-06' });
+  await app.tap('Undo');
+  expect(await stored()).toMatchObject({ status: 'active', installDate: '2026-12-29' });
+});
+
+test('long notes are folded', async () => {
+  await app.openArrow({
+    notes: `Pattern on roll 22. ${'Mind the returns. '.repeat(9)}Door code 4411.`,
+  });
+  await app.see(/^Pattern on roll 22\..*…$/);
+  await app.tap('More notes');
+  await app.see(/Door code 4411\.$/);
 });

@@ -1,24 +1,28 @@
-import { useWatch } from 'react-hook-form';
-import { CheckField } from '../../components/fields/CheckField';
-import { DateField } from '../../components/fields/DateField';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/fields/SelectField';
-import { useOnceFilled } from '../../hooks/useOnceFilled';
-import { useOpenedRecord, useRecordForm } from '../../hooks/useRecordForm';
+import { Group } from '../../components/layout';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { deleteServiceEntry, saveServiceEntry } from '../../redux/commands/service';
-import { GAUGE_UNITS, SERVICE_TYPES } from '../../redux/rules/records/vocabulary';
-import { INSTANT_KIND } from '../../redux/rules/format/dates';
+import { formatAmount } from '../../redux/rules/format/numbers';
+import { joinParts } from '../../redux/rules/format/text';
 import {
   checkCodec,
   choiceCodec,
+  gaugeCodec,
   instantCodec,
-  numberWithUnitCodec,
+  numberCodec,
   textCodec,
-} from '../../redux/rules/input/forms';
-import { selectSettings } from '../../redux/selectors/workshop';
-import { AmountInputs } from '../shared/forms/AmountInputs';
+} from '../../redux/rules/input/codecs';
+import { formOn } from '../../redux/rules/input/forms';
+import { SERVICE_TYPES } from '../../redux/rules/records/vocabulary';
+import { blankEntry, entryAfter } from '../../redux/rules/trade/service';
+import { selectSegmentsOf } from '../../redux/selectors/projectDetail';
+import { selectLastGaugeUnit } from '../../redux/selectors/service';
 import { FormScreen } from '../shared/forms/FormScreen';
 import { Input, NotesInput } from '../shared/forms/Input';
-import { RecordField } from '../shared/forms/RecordField';
+import { LeakInputs, ReadingInputs, SubjectInputs, TimeInput } from './ServiceInputs';
 
 const CODECS = {
   type: choiceCodec,
@@ -26,67 +30,43 @@ const CODECS = {
   projectId: choiceCodec,
   segmentId: choiceCodec,
   tubeId: choiceCodec,
-  gaugeReading: numberWithUnitCodec('gaugeUnit'),
+  gaugeReading: gaugeCodec,
   gaugeUnit: choiceCodec,
+  measuredMa: numberCodec('mA'),
   leakDetected: checkCodec,
   leakLocation: textCodec,
   leakResolved: checkCodec,
   notes: textCodec,
 };
 
-function SubjectInputs({ form }) {
-  const [projectId, segmentId] = useWatch({ name: ['projectId', 'segmentId'] });
-  return (
-    <>
-      <Input
-        name="projectId"
-        label="Project"
-        as={RecordField}
-        collection="projects"
-        onChosen={() => form.setValue('segmentId', '', { shouldDirty: true })}
-      />
-      {Boolean(projectId || segmentId) && (
-        <Input
-          name="segmentId"
-          label="Segment"
-          as={RecordField}
-          collection="segments"
-          projectId={projectId}
-        />
-      )}
-      <Input name="tubeId" label="Tube" as={RecordField} collection="tubes" />
-    </>
-  );
-}
-
-function LeakInputs() {
-  const isDetected = useWatch({ name: 'leakDetected' });
-  const hasDetails = useOnceFilled('leakLocation', 'leakResolved');
-  return (
-    <>
-      <Input name="leakDetected" label="Leak detected" as={CheckField} />
-      {(isDetected || hasDetails) && (
-        <>
-          <Input name="leakLocation" label="Leak location" />
-          <Input name="leakResolved" label="Resolved" as={CheckField} />
-        </>
-      )}
-    </>
-  );
-}
-
 export function ServiceFormScreen({ route }) {
-  const opened = useOpenedRecord('serviceEntries', route.params?.id, (state) => ({
-    type: 'bombardment',
-    performedAt: new Date().toISOString(),
-    projectId: route.params?.projectId,
-    gaugeUnit: selectSettings(state).pressureUnit,
-    leakDetected: false,
-    leakResolved: false,
-  }));
-  const { id, isNew, record } = opened;
-  const form = useRecordForm(opened, CODECS);
-  const units = record.gaugeUnit ? GAUGE_UNITS : { '': 'Not recorded', ...GAUGE_UNITS };
+  const { id: key, projectId } = route.params ?? {};
+  const store = useStore();
+  const [lastSaved, setLastSaved] = useState(null);
+  const blank = (state) => ({
+    ...blankEntry(new Date().toISOString()),
+    projectId,
+    gaugeUnit: selectLastGaugeUnit(state),
+  });
+  const form = useRecordForm({ collection: 'serviceEntries', key, blank }, (entry) =>
+    formOn('serviceEntries', entry, CODECS),
+  );
+  const { id, isNew } = form;
+
+  function startNext(saved) {
+    const layout = selectSegmentsOf(store.getState(), saved.projectId);
+    const labelOf = ({ segmentId }) => layout.find((segment) => segment.id === segmentId)?.label;
+    const next = entryAfter(saved, layout);
+    if (!next) return false;
+    const reading = saved.gaugeReading && formatAmount(saved.gaugeReading, saved.gaugeUnit);
+    setLastSaved({
+      title: `Saved ${joinParts(SERVICE_TYPES[saved.type], labelOf(saved), reading)}`,
+      message: labelOf(next) && `Next: ${labelOf(next)}`,
+    });
+    form.startNext(next);
+    if (reading) form.setFocus('gaugeReading');
+    return true;
+  }
 
   const removal = !isNew && {
     label: 'Delete',
@@ -98,18 +78,18 @@ export function ServiceFormScreen({ route }) {
   return (
     <FormScreen
       title={isNew ? 'New entry' : 'Edit entry'}
-      form={form}
+      {...{ form, removal }}
       toCommand={(fields) => saveServiceEntry({ id, isNew, fields })}
-      removal={removal}
+      onNext={isNew && startNext}
+      notice={lastSaved && <Notice {...lastSaved} />}
     >
-      <Input name="type" label="Type" as={SelectField} choices={SERVICE_TYPES} />
-      <Input name="performedAt" label="Date and time" as={DateField} kind={INSTANT_KIND} />
+      <Group>
+        <Input name="type" label="Type" as={SelectField} choices={SERVICE_TYPES} />
+        <TimeInput form={form} />
+      </Group>
       <SubjectInputs form={form} />
-      <AmountInputs
-        amount={{ name: 'gaugeReading', label: 'Gauge reading' }}
-        unit={{ name: 'gaugeUnit', label: 'Gauge unit', choices: units }}
-      />
-      <LeakInputs />
+      <ReadingInputs form={form} />
+      <LeakInputs key={id} form={form} />
       <NotesInput />
     </FormScreen>
   );

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { ChoiceChip, FilterChips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
+import { Filters } from '../../components/layout';
 import { SERVICE_TYPES } from '../../redux/rules/records/vocabulary';
 import { selectServiceLog } from '../../redux/selectors/service';
 import { DrawerScreen } from '../shared/frames';
@@ -11,7 +12,7 @@ import { ServiceRow } from '../shared/ServiceRow';
 
 const NO_FILTERS = { type: null, leaksOnly: false };
 
-const renderItem = ({ item }) => <ServiceRow entry={item} />;
+const renderRow = (entry, style) => <ServiceRow {...{ entry, style }} />;
 
 export function ServiceLogScreen({ navigation }) {
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -24,6 +25,21 @@ export function ServiceLogScreen({ navigation }) {
     setFilters(NO_FILTERS);
     navigation.navigate('ServiceForm');
   }
+
+  const chips = (
+    <Filters role="group" aria-label="Filter entries">
+      <ChoiceChip
+        label="Leaks only"
+        isOn={leaksOnly}
+        onPress={() => setFilters({ type, leaksOnly: !leaksOnly })}
+      />
+      <FilterChips
+        choices={Object.entries(SERVICE_TYPES)}
+        value={type}
+        onChange={(chosen) => setFilters({ leaksOnly, type: chosen })}
+      />
+    </Filters>
+  );
 
   const empty = isFiltered ? (
     <EmptyState icon="search" title="No matches" message="Tap a filter again to clear it." />
@@ -39,25 +55,11 @@ export function ServiceLogScreen({ navigation }) {
 
   return (
     <DrawerScreen title="Service Log" addLabel="Add service entry" onAdd={add}>
-      {(isFiltered || entries.length > 0) && (
-        <FilterChips
-          label="Filter entries"
-          choices={Object.entries(SERVICE_TYPES)}
-          value={type}
-          onChange={(chosen) => setFilters({ leaksOnly, type: chosen })}
-        >
-          <ChoiceChip
-            label="Leaks only"
-            isOn={leaksOnly}
-            onPress={() => setFilters({ type, leaksOnly: !leaksOnly })}
-          />
-        </FilterChips>
-      )}
       <List
-        restartOn={`${type} ${leaksOnly}`}
         data={entries}
-        renderItem={renderItem}
-        ListEmptyComponent={empty}
+        renderRow={renderRow}
+        header={isFiltered || entries.length > 0 ? chips : null}
+        empty={empty}
       />
     </DrawerScreen>
   );

@@ -7,7 +7,7 @@ export function BackupActions({ exportLabel = 'Export backup', exportKind, onRep
   const { share, save } = useExport();
   const { importFile, deleteAll } = useReplace(onReplaced);
   return (
-    <Stack $gap="m">
+    <Stack gap="m">
       <Button kind={exportKind} label={exportLabel} onPress={share} />
       {save && <Button label="Save to device" onPress={save} />}
       <Button label="Import backup" onPress={importFile} />

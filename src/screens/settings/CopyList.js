@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ListRow } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
 import { useExport } from '../../hooks/backup/useExport';
 import { useReplace } from '../../hooks/backup/useReplace';
 import { COPY_REASONS } from '../../redux/rules/backup/copies';

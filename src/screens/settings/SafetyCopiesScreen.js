@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Scroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Padded } from '../../components/layout';
+import { Group, Page } from '../../components/layout';
 import { selectCopies } from '../../redux/selectors/workshop';
 import { PushedScreen } from '../shared/frames';
 import { CopyList } from './CopyList';
@@ -16,15 +16,17 @@ export function SafetyCopiesScreen() {
   return (
     <PushedScreen title="Safety copies">
       <Scroll>
-        <Padded $gap="l">
+        <Page>
           <CopyTrouble />
           {list.length > 0 ? (
             <Text tone="muted">{ABOUT}</Text>
           ) : (
             <EmptyState icon="repeat" title="No safety copies yet" message={ABOUT} />
           )}
-          <CopyList />
-        </Padded>
+          <Group>
+            <CopyList />
+          </Group>
+        </Page>
       </Scroll>
     </PushedScreen>
   );

@@ -4,7 +4,7 @@ import { Scroll } from '../../components/Screen';
 import { SectionHead } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { RadioField } from '../../components/fields/RadioField';
-import { Padded } from '../../components/layout';
+import { Cell, Group, Page, Stack } from '../../components/layout';
 import { useCommand } from '../../hooks/useCommand';
 import { saveSettings } from '../../redux/commands/workshop';
 import { formatInstant } from '../../redux/rules/format/dates';
@@ -25,27 +25,34 @@ export function SettingsScreen({ navigation }) {
   return (
     <DrawerScreen title="Settings">
       <Scroll>
-        <SectionHead title="Units" />
-        <Padded $gap="l">
-          <RadioField
-            label="Segment length unit"
-            hint="For entering segments. Totals are always in feet."
-            choices={LENGTH_UNITS}
-            {...bind('segmentEntryUnit')}
-          />
-          <RadioField label="Pressure unit" choices={PRESSURE_UNITS} {...bind('pressureUnit')} />
-        </Padded>
-        <SectionHead title="Your records" />
-        <Padded $gap="l">
-          <CopyTrouble />
-          <Text>Only an export covers a lost phone. Keep one somewhere else.</Text>
-          <Text variant="small" tone="muted">
-            {lastExportAt ? `Last export: ${formatInstant(lastExportAt)}` : 'No export yet'}
-          </Text>
-          <BackupActions exportKind="primary">
-            <Button label="Safety copies" onPress={() => navigation.navigate('SafetyCopies')} />
-          </BackupActions>
-        </Padded>
+        <Page gap={null}>
+          <Group>
+            <RadioField
+              label="Segment length unit"
+              hint="For entering segments. Totals are always in feet."
+              choices={LENGTH_UNITS}
+              {...bind('segmentEntryUnit')}
+            />
+            <RadioField label="Pressure unit" choices={PRESSURE_UNITS} {...bind('pressureUnit')} />
+          </Group>
+          <SectionHead title="Your records" />
+          <Stack gap="m">
+            <CopyTrouble />
+            <Group>
+              <Cell>
+                <Text>
+                  {lastExportAt ? `Last export: ${formatInstant(lastExportAt)}` : 'No export yet'}
+                </Text>
+                <Text variant="small" tone="muted">
+                  Only an export covers a lost phone. Keep one somewhere else.
+                </Text>
+              </Cell>
+            </Group>
+            <BackupActions exportKind="primary">
+              <Button label="Safety copies" onPress={() => navigation.navigate('SafetyCopies')} />
+            </BackupActions>
+          </Stack>
+        </Page>
       </Scroll>
     </DrawerScreen>
   );

@@ -7,7 +7,7 @@ export const TroubleScreen = ({ title, message, children }) => (
   <Screen>
     <Scroll>
       <EmptyState icon="warning" {...{ title, message }} />
-      <Padded $gap="m">{children}</Padded>
+      <Padded gap="m">{children}</Padded>
     </Scroll>
   </Screen>
 );

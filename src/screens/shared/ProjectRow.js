@@ -1,55 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { ListRow } from '../../components/List';
+import { useSelector } from 'react-redux';
+import { WarningChips } from '../../components/Chip';
+import { ListRow, RowLine } from '../../components/ListRow';
+import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
-import { Spread, Wrap } from '../../components/layout';
+import { formatDay, formatNearDay } from '../../redux/rules/format/dates';
+import { joinParts } from '../../redux/rules/format/text';
 import { STATUSES } from '../../redux/rules/records/vocabulary';
-import { formatDay } from '../../redux/rules/format/dates';
-import { footageOf, formatRating, loadOf } from '../../redux/rules/trade/power';
+import { selectRepeatLabel } from '../../redux/selectors/families';
+import { matchedNotes, selectRowSummary } from '../../redux/selectors/projectList';
+
+const MOST_DOTS = 5;
 
 export function useOpenProject() {
   const navigation = useNavigation();
   return (id) => {
     Keyboard.dismiss();
-    if (navigation.isFocused()) navigation.push('ProjectDetail', { id });
+    navigation.push('ProjectDetail', { id });
   };
 }
 
-/** Its status, if asked for, and its warnings. */
-export function projectChips(project, showsStatus) {
-  return [
-    showsStatus && [STATUSES[project.status], project.status === 'active' ? 'accent' : 'muted'],
-    loadOf(project)?.isOverloaded && ['Overload', 'warning'],
-    footageOf(project)?.isOver && ['Over footage', 'warning'],
-  ]
-    .filter(Boolean)
-    .map(([label, tone]) => <Chip key={label} label={label} tone={tone} />);
-}
+/** Given `today`, an active job's date is told from it. Given a `query`, matching notes show. */
+export function ProjectRow({ project, showsStatus, today, query, style, onOpen }) {
+  const { id, name, clientLocation, status, installDate } = project;
+  const { headline, warnings, swatches } = useSelector((state) => selectRowSummary(state, project));
+  const repeatLabel = useSelector((state) => selectRepeatLabel(state, project));
+  const isDue = today && status === 'active';
 
-export function ProjectRow({ project, showsStatus }) {
-  const openProject = useOpenProject();
-  const load = loadOf(project);
-  const chips = projectChips(project, showsStatus);
   return (
     <ListRow
-      title={project.name}
-      details={[project.clientLocation]}
-      onPress={() => openProject(project.id)}
+      title={name}
+      after={swatches.slice(0, MOST_DOTS).map((swatch, i) => (
+        <Swatch key={i} name={swatch} />
+      ))}
+      end={
+        installDate && (
+          <Text variant="label" tone={isDue && installDate < today ? 'warning' : 'text'}>
+            {isDue ? formatNearDay(installDate, today) : formatDay(installDate)}
+          </Text>
+        )
+      }
+      style={style}
+      onPress={() => onOpen(id)}
     >
-      <Spread $gap="xs">
-        <Text variant="small" tone="muted" figures>
-          {project.installDate ? formatDay(project.installDate) : 'No date'}
-        </Text>
-        <Text variant="label" tone={load?.isOverloaded ? 'warning' : 'text'} figures>
-          {load?.figures ?? formatRating(project)}
-        </Text>
-      </Spread>
-      {chips.length > 0 && <Wrap $gap="xs">{chips}</Wrap>}
+      <RowLine
+        wraps
+        text={joinParts(clientLocation, repeatLabel, showsStatus && STATUSES[status])}
+        after={warnings.length > 0 && <WarningChips labels={warnings} />}
+        end={
+          headline && (
+            <Text variant="small" tone="muted" figures>
+              {headline}
+            </Text>
+          )
+        }
+      />
+      <RowLine text={matchedNotes(project, query)} tone="text" />
     </ListRow>
   );
 }
-
-export const renderWithStatus = (project) => (
-  <ProjectRow key={project.id} project={project} showsStatus />
-);

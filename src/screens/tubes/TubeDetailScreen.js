@@ -1,4 +1,6 @@
 import { useSelector } from 'react-redux';
+import { Swatch } from '../../components/Swatch';
+import { swatchOf } from '../../redux/rules/trade/swatches';
 import { GASES } from '../../redux/rules/records/vocabulary';
 import { formatAmount } from '../../redux/rules/format/numbers';
 import { counted, joinParts } from '../../redux/rules/format/text';
@@ -19,7 +21,7 @@ export function TubeDetailScreen({ route }) {
       collection="tubes"
       item={tube}
       title="Tube"
-      name={tube.colorCode}
+      mark={<Swatch name={swatchOf(tube)} size="large" />}
       formScreen="TubeForm"
       facts={{
         Manufacturer: tube.manufacturer,

@@ -1,13 +1,18 @@
 import sample from '../../../../testing/fixtures/sample-backup.json';
 import { createRandom, generateRecords } from '../../../../testing/generator';
 import { backupOf } from '../../../../testing/records';
+import { SHOWROOM } from '../../../../testing/showroom';
 import { finish } from '../../../../testing/steps';
 import { exported, importText, launch } from '../../../../testing/storeDriver';
-import { createProjectDetailSelector } from '../../selectors/projectDetail';
+import { selectProjectDetail } from '../../selectors/projectDetail';
 import { checkBackup } from './import';
 import { isRefusal } from '../refusal';
 
-const VALID = [sample, backupOf(generateRecords({ projects: 2, segments: 2, entries: 2 }))];
+const VALID = [
+  sample,
+  backupOf({ ...SHOWROOM, segments: SHOWROOM.segments.slice(0, 4) }),
+  backupOf(generateRecords({ projects: 2, segments: 2, entries: 2 })),
+];
 
 const ODD_VALUES = [
   ...[null, true, false, [], {}, [null], { length: 3 }],
@@ -78,7 +83,7 @@ async function outcomeOf(text) {
 
   const state = restarted.getState();
   for (const { id } of records.projects) {
-    expect(createProjectDetailSelector(id)(state).project.totalLengthFt).toBeGreaterThanOrEqual(0);
+    expect(selectProjectDetail(state, id).project.totalLengthFt).toBeGreaterThanOrEqual(0);
   }
   return 'accepted';
 }

@@ -51,11 +51,22 @@ function wallClockFormatter(options) {
 
 const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' };
 const showDay = wallClockFormatter(DAY_PARTS);
+const showWeekday = wallClockFormatter({ ...DAY_PARTS, weekday: 'short' });
+const showNearDay = wallClockFormatter({ ...DAY_PARTS, weekday: 'short', year: undefined });
 const showMinute = wallClockFormatter({ ...DAY_PARTS, hour: 'numeric', minute: '2-digit' });
 
 export const formatDay = (day) => showDay(`${day}T12:00`);
+export const formatWeekday = (day) => showWeekday(`${day}T12:00`);
 export const formatDayOf = (instant) => formatDay(localDay(new Date(instant)));
 export const formatInstant = (instant) => showMinute(localMinute(new Date(instant)));
+
+const DAYS_WITHOUT_A_YEAR = 120;
+
+export function formatNearDay(day, today) {
+  const ahead = daysBetween(today, day);
+  if (Math.abs(ahead) > DAYS_WITHOUT_A_YEAR) return formatDay(day);
+  return ['Yesterday', 'Today', 'Tomorrow'][ahead + 1] ?? showNearDay(`${day}T12:00`);
+}
 
 // What a date field needs to know about the kind of value that it edits.
 
@@ -68,11 +79,19 @@ export const DAY_KIND = {
   fromWallClock: (day) => day,
 };
 
-export const INSTANT_KIND = {
-  mode: 'datetime',
-  toDate: (instant) => new Date(instant),
-  fromDate: (date) => date.toISOString(),
-  format: formatInstant,
-  toWallClock: (instant) => localMinute(new Date(instant)),
-  fromWallClock: canonicalInstant,
-};
+/** When clocks go back an hour comes twice. An edit stays in the one that `saved` is in. */
+export function instantKind(saved) {
+  function fromDate(date) {
+    const minutes = new Date(saved).getTimezoneOffset() - date.getTimezoneOffset();
+    const twin = new Date(date.getTime() + minutes * 60_000);
+    return (localMinute(twin) === localMinute(date) ? twin : date).toISOString();
+  }
+  return {
+    mode: 'datetime',
+    toDate: (instant) => new Date(instant),
+    fromDate,
+    format: formatInstant,
+    toWallClock: (instant) => localMinute(new Date(instant)),
+    fromWallClock: (text) => fromDate(new Date(text)),
+  };
+}

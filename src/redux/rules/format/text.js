@@ -19,6 +19,12 @@ export function shorten(text, maxCharacters) {
   return kept;
 }
 
+/** The first words of a text, on one line. */
+export function startOf(text, maxCharacters) {
+  const line = text.trim().replace(/\s+/g, ' ');
+  return fitsIn(line, maxCharacters) ? line : `${shorten(line, maxCharacters - 1).trimEnd()}…`;
+}
+
 export function utf8Length(text) {
   let bytes = text.length;
   for (const run of text.match(/[\u0080-\uffff]+/g) ?? []) {

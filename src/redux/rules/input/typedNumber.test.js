@@ -1,16 +1,27 @@
 import fc from 'fast-check';
-import { lengthCodec, numberCodec, readForm } from './forms';
+import { convertingCodec, gaugeCodec, numberCodec } from './codecs';
+import { formOn } from './forms';
 
 function read(collection, name, codec, typed) {
-  const form = { collection, codecs: { [name]: codec }, record: {} };
-  const { fields, errors } = readForm(form, { [name]: typed });
-  return errors[name] ?? fields[name];
+  const { fields, errors } = formOn(collection, {}, { [name]: codec }).read({
+    [name]: typed,
+    gaugeUnit: 'torr',
+  });
+  return errors[name]?.message ?? fields[name];
 }
 const kilovolts = (typed) => read('projects', 'transformerKv', numberCodec('kV'), typed);
-const feet = (typed, unit = 'ft') => read('segments', 'lengthFt', lengthCodec(unit), typed);
+const feet = (typed, unit = 'ft') =>
+  read(
+    'segments',
+    'lengthFt',
+    convertingCodec('ft', () => unit),
+    typed,
+  );
 
 test.each([
-  ...['7.5', '7,5', ' 7.5 ', '7.5 kV', '7,5KV'].map((typed) => [typed, 7.5]),
+  ...['7.5', '7,5', ' 7.5 ', '7.5 kV', '7,5KV', '٧٫٥', '۷٫۵', '७.५', '7,500 V', '7500v'].map(
+    (typed) => [typed, 7.5],
+  ),
   ['.5', 0.5],
   ['0,005', 0.005],
   [' ', null],
@@ -20,18 +31,35 @@ test.each([
   ['1 2', expect.stringContaining('spaces')],
   ...['0x10', '1e3', 'Infinity'].map((typed) => [typed, expect.stringContaining('not a plain')]),
   ['-4', expect.stringContaining('minus')],
+  ['Nine KV', expect.stringContaining('“Nine KV”')],
+  ['30 mA', '“30 mA” has the wrong unit. Enter this in kV'],
   ['0', 'Enter a number above 0'],
   ['9000', 'Enter kilovolts: 9000 V is 9 kV'],
 ])('%j typed as kV', (typed, result) => expect(kilovolts(typed)).toEqual(result));
 
-test('lengths take fractions and inches', () => {
-  expect([feet('3 1/2'), feet('3/4'), feet(`3' 6"`), feet('1.2', 'in')]).toEqual([
-    3.5, 0.75, 3.5, 0.1,
-  ]);
+test.each([
+  ...['3 1/2', '3½', `3' 6"`, '42 in', '1.0668 m', '106,68cm'].map((typed) => [typed, 3.5]),
+  ['3/4', 0.75],
+  ['762 mm', 2.5],
+])('%j is %d ft', (typed, lengthFt) => expect(feet(typed)).toBe(lengthFt));
+
+test('1.2 inches meet the least length', () => expect(feet('1.2', 'in')).toBe(0.1));
+
+test.each(['12,000', '12.000', '12 000', '12000 V', '12 kV'])('%j is 12000 V', (typed) => {
+  expect(read('hardware', 'ratingValue', numberCodec('V'), typed)).toBe(12000);
+});
+
+test.each([
+  ['5E-4', 0.0005],
+  ['1,5e-3 torr', 0.0015],
+  ['12 mm Hg', 12],
+  ['5 millitorr', 0.005],
+])('a gauge’s %j is %d torr', (typed, torr) => {
+  expect(read('serviceEntries', 'gaugeReading', gaugeCodec, typed)).toBe(torr);
 });
 
 test('feet where the inches belong are refused in words', () => {
-  expect(feet(`3'6'`)).toBe(`Enter this in inches, not “'”`);
+  expect(feet(`3'6'`)).toBe(`“3'6'” has the wrong unit. Enter inches after the feet`);
 });
 
 const SLIPS = [...'0159.,-+/ eExk\'"½٣７', '\u00a0', '\u200b', 'kV', 'ft', 'in', '👍', ''];
@@ -53,10 +81,17 @@ const mistyped = (...entries) =>
 const plain = (typed) =>
   typed
     .normalize('NFKC')
+    .replace(/٣/g, '3')
     .replace(/\u200b/g, '')
     .trim()
     .toLowerCase();
 const amountOf = (digits) => Number(digits.replace(',', '.'));
+
+function kilovoltsIn(text) {
+  const digits = text.replace(/ ?k?v\.?$/, '');
+  if (!/[^k]v/.test(text)) return amountOf(digits);
+  return amountOf(digits.replace(/^(\+?[1-9]\d{0,2})\D+(\d{3})$/, '$1$2')) / 1000;
+}
 
 /** Feet, by adding up every number in the text. It shares no pattern with the parser. */
 function feetIn(typed) {
@@ -73,12 +108,7 @@ function feetIn(typed) {
 }
 
 test.each([
-  [
-    'kV',
-    kilovolts,
-    ['7.5', '7,5 kV', '12', '.5', '15KV'],
-    (typed) => amountOf(plain(typed).replace(/ ?kv\.?$/, '')),
-  ],
+  ['kV', kilovolts, ['7.5', '7,5 kV', '12', '.5', '15KV'], (typed) => kilovoltsIn(plain(typed))],
   ['length', feet, ['3.5', '3 1/2', '3/4', `3' 6"`, '42 in', '2,25 ft'], feetIn],
 ])('a mistyped %s is read whole or refused with a cause', (name, readTyped, entries, meant) => {
   const results = fc

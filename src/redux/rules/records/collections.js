@@ -26,7 +26,10 @@ export const mapCollections = (valueOf) =>
   Object.fromEntries(COLLECTION_NAMES.map((name) => [name, valueOf(name)]));
 
 /** An optional field means the same whether it is null or absent. */
-export const sameValue = (a, b) => (a ?? null) === (b ?? null);
+export const sameValue = (a, b) =>
+  a && b && typeof a === 'object'
+    ? Object.keys({ ...a, ...b }).every((key) => sameValue(a[key], b[key]))
+    : (a ?? null) === (b ?? null);
 
 /** "2 projects, 3 segments, …", from a count for each collection. */
 export const describeCounts = (counts) =>

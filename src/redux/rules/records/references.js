@@ -1,23 +1,33 @@
+import { joinParts, startOf } from '../format/text';
+import { rejoined } from '../trade/family';
+import { tubeName } from '../trade/library';
 import { transformersOf } from '../trade/transformers';
 import { COLLECTIONS } from './collections';
+import { TEXT_MAX_CHARACTERS } from './limits';
 
 // What deleting a record does to those that refer to it. Any other outcome is a function from
 // the referring records, and the deleted one, to what they become.
 export const BLOCKED = 'blocked';
 export const DELETED_TOO = 'deleted too';
 
-const unlinked = (field) => (records) => records.map((record) => ({ ...record, [field]: null }));
+/** An entry keeps the names of all that it has lost, the latest first. */
+const keepingName = (field, nameOf) => (entries, deleted) =>
+  entries.map((entry) => ({
+    ...entry,
+    [field]: null,
+    formerSubject: startOf(joinParts(nameOf(deleted), entry.formerSubject), TEXT_MAX_CHARACTERS),
+  }));
 
 export const REFERENCES = [
-  ['projects', 'sourceProjectId', 'projects', unlinked('sourceProjectId')],
+  ['projects', 'sourceProjectId', 'projects', rejoined],
   ['segments', 'projectId', 'projects', DELETED_TOO],
   ['segments', 'tubeId', 'tubes', BLOCKED],
   ['segments', 'hardwareId', 'hardware', BLOCKED],
   ['projectHardware', 'projectId', 'projects', DELETED_TOO],
   ['projectHardware', 'hardwareId', 'hardware', BLOCKED],
-  ['serviceEntries', 'projectId', 'projects', unlinked('projectId')],
-  ['serviceEntries', 'segmentId', 'segments', unlinked('segmentId')],
-  ['serviceEntries', 'tubeId', 'tubes', unlinked('tubeId')],
+  ['serviceEntries', 'projectId', 'projects', keepingName('projectId', ({ name }) => name)],
+  ['serviceEntries', 'segmentId', 'segments', keepingName('segmentId', ({ label }) => label)],
+  ['serviceEntries', 'tubeId', 'tubes', keepingName('tubeId', tubeName)],
 ].map(([from, field, to, onDelete]) => ({ from, field, to, onDelete }));
 
 /** What is wrong with a record's references, if anything. `find(collection, id)` looks one up. */

@@ -17,7 +17,7 @@ import {
   TRANSFORMERS_MAX,
 } from './limits';
 import { denoise, formatCount } from '../format/numbers';
-import { voltsForKilovolts } from '../trade/power';
+import { voltsForKilovolts } from '../input/warnings';
 import { fitsIn } from '../format/text';
 
 // A message reads as a clause, so that a form can capitalise it and an import can prefix it.

@@ -18,7 +18,7 @@ export const describeSegment = ({ label, sectionNumber, lengthFt }) => [
   joinParts(`Section ${sectionNumber}`, formatFeet(lengthFt)),
 ];
 
-export const describeProject = ({ name, clientLocation, status, installDate }) => [
+export const describeProject = ({ name, clientLocation, status, installDate }, repeatLabel) => [
   name,
-  joinParts(clientLocation, STATUSES[status], installDate && formatDay(installDate)),
+  joinParts(clientLocation, repeatLabel, STATUSES[status], installDate && formatDay(installDate)),
 ];

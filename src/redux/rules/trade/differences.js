@@ -1,40 +1,49 @@
+import { capitalise, counted, listed, quoted } from '../format/text';
 import { sameValue } from '../records/collections';
-import { glassOf, tubeName } from './library';
-import { formatAmount } from '../format/numbers';
-import { formatRating } from './power';
-import { quoted } from '../format/text';
+import { groupBy } from '../records/grouping';
+import { amountChange, change, hardwareChange, notesChange, tubeChange } from './changes';
+import { lengthOf } from './segments';
+import { formatRating, transformerName, transformerNumberOf, transformersOf } from './transformers';
 
-// A build is { project, segments, links }: segments in layout order with their `tube` and
-// `hardware` records, and links with their `hardware` record.
+const MOST_NAMED = 3;
 
-const NONE = 'none';
-const amountOrNone = (value, unit) => (value == null ? NONE : formatAmount(value, unit));
+const line = (label, how) => how && `${label}: ${how}`;
 
-const PROJECT_FIGURES = {
-  Transformer: (project) => formatRating(project) || NONE,
-  'Maximum footage': (project) => amountOrNone(project.transformerMaxFt, 'ft'),
-  Load: (project) => amountOrNone(project.estimatedLoadMa, 'mA'),
+function transformerDifferences(source, repeat) {
+  const [before, after] = [transformersOf(source), transformersOf(repeat)];
+  const count = Math.max(before.length, after.length);
+  return Array.from({ length: count }).flatMap((unused, i) => {
+    const [was, is, name] = [before[i], after[i], transformerName(i + 1)];
+    if (!was || !is) {
+      return line(`${name} ${is ? 'added' : 'removed'}`, formatRating(is ?? was) || 'no rating');
+    }
+    const figure = (label, field, unit) =>
+      line(
+        count > 1 ? `${name} ${label}` : capitalise(label),
+        amountChange(was[field], is[field], unit),
+      );
+    return [
+      line(count > 1 ? name : 'Transformer', change(formatRating(was), formatRating(is))),
+      figure('maximum footage', 'transformerMaxFt', 'ft'),
+      figure('load', 'estimatedLoadMa', 'mA'),
+    ];
+  });
+}
+
+// Each field's name in words, and how it changed from one segment to another.
+const SEGMENT_FIELDS = {
+  label: ['label', (was, is) => change(quoted(was.label), quoted(is.label))],
+  lengthFt: ['length', (was, is) => amountChange(was.lengthFt, is.lengthFt, 'ft')],
+  sectionNumber: ['section', (was, is) => change(was.sectionNumber, is.sectionNumber)],
+  transformerNumber: ['transformer', (was, is) => change(...[was, is].map(transformerNumberOf))],
+  tubeId: ['tube', (was, is, { pressureUnit }) => tubeChange(was.tube, is.tube, pressureUnit)],
+  hardwareId: ['hardware', (was, is) => hardwareChange(was.hardware, is.hardware)],
+  notes: ['notes', (was, is) => notesChange(was.notes, is.notes)],
 };
-
-const SEGMENT_FIELDS = [
-  ['label', 'label', ({ label }) => quoted(label)],
-  ['lengthFt', 'length', ({ lengthFt }) => formatAmount(lengthFt, 'ft', 3)],
-  ['sectionNumber', 'section', ({ sectionNumber }) => sectionNumber],
-  ['tubeId', 'tube', ({ tube }) => (tube ? tubeName(tube) : NONE)],
-  ['hardwareId', 'hardware', ({ hardware }) => hardware?.name ?? NONE],
-  ['notes', 'notes', () => ''],
-];
-
-const change = (was, is) => (was === is ? 'changed' : `${was} → ${is}`);
-
-const figureDifferences = (source, repeat) =>
-  Object.entries(PROJECT_FIGURES)
-    .filter(([, show]) => show(source) !== show(repeat))
-    .map(([label, show]) => `${label}: ${change(show(source), show(repeat))}`);
 
 // A copied segment keeps no link to its original, so pairs are found by likeness, closest first.
 const LIKENESSES = [
-  SEGMENT_FIELDS.map(([field]) => field),
+  Object.keys(SEGMENT_FIELDS),
   ['label', 'sectionNumber'],
   ['label'],
   ['lengthFt', 'tubeId', 'sectionNumber'],
@@ -55,39 +64,62 @@ function pairSegments(sourceSegments, repeatSegments) {
   return { originals, removed: unpaired };
 }
 
-function segmentChanges(original, segment) {
-  const changes = SEGMENT_FIELDS.filter(
-    ([field]) => !sameValue(original[field], segment[field]),
-  ).map(([, label, show]) => `${label} ${change(show(original), show(segment))}`);
-  return changes.length ? [`Segment ${quoted(segment.label)}: ${changes.join(', ')}`] : [];
+const labelsOf = (segments) =>
+  listed(
+    segments.map(({ label }) => quoted(label)),
+    MOST_NAMED,
+  );
+
+const nounFor = (segments) => (segments.length === 1 ? 'Segment' : 'Segments');
+
+const subjectOf = (pairs) =>
+  pairs.length > MOST_NAMED
+    ? counted(pairs.length, 'segment')
+    : `${nounFor(pairs)} ${labelsOf(pairs.map(({ is }) => is))}`;
+
+/** Segments that changed alike share a line, and so do many that changed in the same field. */
+function fieldDifferences(field, pairs, settings) {
+  const [name, describe] = SEGMENT_FIELDS[field];
+  const changed = pairs
+    .filter(({ was, is }) => !sameValue(was[field], is[field]))
+    .map((pair) => ({ ...pair, how: describe(pair.was, pair.is, settings) }))
+    .filter(({ how }) => how);
+  const alike = [...groupBy(changed, 'how')];
+  if (alike.length <= MOST_NAMED) {
+    return alike.map(([how, same]) => line(subjectOf(same), `${name} ${how}`));
+  }
+  const totals = ['was', 'is'].map((side) => lengthOf(changed.map((pair) => pair[side])));
+  const inAll = field === 'lengthFt' && amountChange(...totals, 'ft');
+  const hows = alike.map(([how]) => how);
+  return line(
+    subjectOf(changed),
+    `${name} ${inAll ? `${inAll} in all` : listed(hows, MOST_NAMED)}`,
+  );
 }
 
-function segmentDifferences(sourceSegments, repeatSegments) {
+function segmentDifferences(sourceSegments, repeatSegments, settings) {
   const { originals, removed } = pairSegments(sourceSegments, repeatSegments);
-  const places = repeatSegments
-    .filter((segment) => originals.has(segment))
-    .map((segment) => sourceSegments.indexOf(originals.get(segment)));
-  const isReordered = places.some((place, i) => i > 0 && place < places[i - 1]);
+  const added = repeatSegments.filter((segment) => !originals.has(segment));
+  const pairs = repeatSegments
+    .map((is) => ({ was: originals.get(is), is }))
+    .filter(({ was }) => was);
   return [
-    ...repeatSegments.flatMap((segment) =>
-      originals.has(segment)
-        ? segmentChanges(originals.get(segment), segment)
-        : [`Segment added: ${quoted(segment.label)}`],
-    ),
-    ...removed.map((segment) => `Segment removed: ${quoted(segment.label)}`),
-    ...(isReordered ? ['Segments reordered'] : []),
+    ...Object.keys(SEGMENT_FIELDS).flatMap((field) => fieldDifferences(field, pairs, settings)),
+    line(`${nounFor(added)} added`, labelsOf(added)),
+    line(`${nounFor(removed)} removed`, labelsOf(removed)),
+    pairs.some(({ was }, i) => i > 0 && was.position < pairs[i - 1].was.position) &&
+      'Segments reordered',
   ];
 }
 
 function hardwareDifferences(sourceLinks, repeatLinks) {
   const twinIn = (links, { hardwareId }) => links.find((link) => link.hardwareId === hardwareId);
   return [
-    ...repeatLinks.flatMap((link) => {
+    ...repeatLinks.map((link) => {
       const original = twinIn(sourceLinks, link);
-      if (!original) return [`Hardware added: ${link.quantity} × ${link.hardware.name}`];
-      return original.quantity === link.quantity
-        ? []
-        : [`${link.hardware.name}: quantity ${change(original.quantity, link.quantity)}`];
+      if (!original) return `Hardware added: ${link.quantity} × ${link.hardware.name}`;
+      const how = change(original.quantity, link.quantity);
+      return line(link.hardware.name, how && `quantity ${how}`);
     }),
     ...sourceLinks
       .filter((link) => !twinIn(repeatLinks, link))
@@ -95,18 +127,11 @@ function hardwareDifferences(sourceLinks, repeatLinks) {
   ];
 }
 
-/** One line for each way in which a repeat now differs from its source. */
-export const differencesBetween = (source, repeat) => [
-  ...figureDifferences(source.project, repeat.project),
-  ...segmentDifferences(source.segments, repeat.segments),
-  ...hardwareDifferences(source.links, repeat.links),
-];
-
-/** Why a maximum footage that an active repeat still shares with its source may no longer apply. */
-export function reasonToRecheckMaximum(source, repeat) {
-  const { status, transformerMaxFt } = repeat.project;
-  if (status !== 'active') return null;
-  if (transformerMaxFt == null || transformerMaxFt !== source.project.transformerMaxFt) return null;
-  if (glassOf(source.segments) !== glassOf(repeat.segments)) return 'glass';
-  return formatRating(source.project) === formatRating(repeat.project) ? null : 'transformer';
-}
+/** One line for each way in which a repeat's build now differs from its source's. */
+export const differencesBetween = (source, repeat, settings) =>
+  [
+    line('Notes', notesChange(source.project.notes, repeat.project.notes)),
+    ...transformerDifferences(source.project, repeat.project),
+    ...segmentDifferences(source.segments, repeat.segments, settings),
+    ...hardwareDifferences(source.links, repeat.links),
+  ].filter(Boolean);

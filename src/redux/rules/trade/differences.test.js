@@ -1,44 +1,72 @@
 import { aHardwareItem, aProject, aSegment, aTube } from '../../../../testing/records';
-import { differencesBetween, reasonToRecheckMaximum } from './differences';
+import { differencesBetween } from './differences';
 
-const rating = { transformerKv: 9, transformerMa: 30 };
+const ruby = aTube('Ruby', { pressureTorr: 12 });
 const shell = { hardwareId: 'Shell', hardware: aHardwareItem('Shell'), quantity: 2 };
-const [a, b, c, d] = ['A', 'B', 'C', 'D'].map((label, i) =>
-  aSegment('Sign', label, { lengthFt: i + 1, tubeId: 'Ruby', tube: aTube('Ruby') }),
+const letters = [...'ABCDE'].map((label, position) =>
+  aSegment('Sign', label, { position, lengthFt: position + 1, tubeId: 'Ruby', tube: ruby }),
 );
-const project = aProject('Sign', { ...rating, transformerMaxFt: 26 });
-const source = { project, segments: [a, b, c], links: [shell] };
+const project = aProject('Sign', {
+  transformerKv: 9,
+  transformerMa: 30,
+  transformerMaxFt: 26,
+  notes: 'Roll 2.',
+});
+const source = { project, segments: letters.slice(0, 4), links: [shell] };
+
+const differences = (changed) =>
+  differencesBetween(source, { ...source, ...changed }, { pressureUnit: 'torr' });
+const eachWith = (fields) => ({
+  segments: source.segments.map((one) => ({ ...one, ...fields(one) })),
+});
 
 test('a repeat lists each way in which it differs', () => {
-  expect(differencesBetween(source, source)).toEqual([]);
-  const repeat = {
-    project: { ...project, transformerKv: 12, transformerMaxFt: null, estimatedLoadMa: 25 },
-    segments: [{ ...b, lengthFt: 5 }, a, d],
-    links: [{ ...shell, quantity: 4 }],
-  };
-  expect(differencesBetween(source, repeat)).toEqual([
-    'Transformer: 9 kV / 30 mA → 12 kV / 30 mA',
-    'Maximum footage: 26 ft → none',
-    'Load: none → 25 mA',
-    'Segment “B”: length 2 ft → 5 ft',
-    'Segment added: “D”',
+  const [a, b, , d, e] = letters;
+  expect(differences()).toEqual([]);
+  expect(
+    differences({
+      project: { ...project, transformerKv: 12, transformerMaxFt: null, estimatedLoadMa: 25 },
+      segments: [{ ...b, lengthFt: 7 }, a, d, e],
+      links: [{ ...shell, quantity: 4 }],
+    }),
+  ).toEqual([
+    'Transformer: 9 kV / 30 mA to 12 kV / 30 mA',
+    'Maximum footage: 26 ft to none',
+    'Load: none to 25 mA',
+    'Segment “B”: length 2 to 7 ft',
+    'Segment added: “E”',
     'Segment removed: “C”',
     'Segments reordered',
-    'Shell: quantity 2 → 4',
+    'Shell: quantity 2 to 4',
   ]);
 });
 
-test('other glass prompts a recheck of the maximum', () => {
-  const thinner = { ...a, tube: aTube('Thin', { diameterMm: 8 }) };
-  expect(reasonToRecheckMaximum(source, source)).toBeNull();
-  expect(reasonToRecheckMaximum(source, { ...source, segments: [thinner] })).toBe('glass');
+test('a change to many segments is one line, which says what changed', () => {
+  const refilled = { tubeId: 'Refilled', tube: { ...ruby, pressureTorr: 14 } };
+  expect(differences(eachWith(() => refilled))).toEqual(['4 segments: tube 12 to 14 torr']);
+  expect(differences(eachWith(({ lengthFt }) => ({ lengthFt: lengthFt * 1.5 })))).toEqual([
+    '4 segments: length 10 to 15 ft in all',
+  ]);
 });
 
-test('a finished repeat no longer prompts a recheck', () => {
-  const reasonWhen = (status) =>
-    reasonToRecheckMaximum(source, {
-      ...source,
-      project: { ...project, transformerMa: 60, status },
-    });
-  expect(['active', 'installed', 'archived'].map(reasonWhen)).toEqual(['transformer', null, null]);
+test.each([
+  ['Make it BLUE this time', 'Notes: now “Make it BLUE this time”'],
+  ['Roll 2.\nMake it BLUE', 'Notes: added “Make it BLUE”'],
+  [null, 'Notes: removed'],
+])('the notes %j are a difference', (notes, line) => {
+  expect(differences({ project: { ...project, notes } })).toEqual([line]);
+});
+
+test('with several transformers, each is named', () => {
+  const extraTransformers = [{ transformerKv: 12, transformerMa: 30 }];
+  expect(
+    differences({
+      project: { ...project, transformerMaxFt: 20, extraTransformers },
+      ...eachWith(({ position }) => position > 1 && { transformerNumber: 2 }),
+    }),
+  ).toEqual([
+    'Transformer 1 maximum footage: 26 to 20 ft',
+    'Transformer 2 added: 12 kV / 30 mA',
+    'Segments “C” and “D”: transformer 1 to 2',
+  ]);
 });

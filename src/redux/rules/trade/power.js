@@ -1,69 +1,91 @@
 import { formatAmount, formatNumber, roundHalfUp } from '../format/numbers';
 import { counted } from '../format/text';
+import { lengthOf, sectionCountOf, sectionsOf, segmentsOn } from './segments';
+import { swatchOf } from './swatches';
+import { formatRating, transformersOf } from './transformers';
 
 const FEET_PER_ELECTRODE_PAIR = 1;
-const USUAL_MAX_KV = 15;
-const IMPOSSIBLE_KV = 100;
-
-export const hasRating = ({ transformerKv, transformerMa }) =>
-  transformerKv != null && transformerMa != null;
-
-export const sameRating = (a, b) =>
-  a.transformerKv === b.transformerKv && a.transformerMa === b.transformerMa;
-
-export const formatRating = ({ transformerKv, transformerMa }) =>
-  [
-    transformerKv != null && formatAmount(transformerKv, 'kV'),
-    transformerMa != null && formatAmount(transformerMa, 'mA'),
-  ]
-    .filter(Boolean)
-    .join(' / ');
+// Beyond this, digits are the noise of twelfths stored as decimals.
+const EXACT_DECIMALS = 9;
 
 /** Load against rating, or null while either is missing. */
 export function loadOf({ estimatedLoadMa: loadMa, transformerMa: ratingMa }) {
   if (loadMa == null || ratingMa == null) return null;
-  const isOverloaded = loadMa > ratingMa;
-  const figures = `${formatNumber(loadMa)} of ${formatAmount(ratingMa, 'mA')}`;
-  const verdict = isOverloaded
-    ? `Overload, ${formatAmount(loadMa - ratingMa, 'mA', 8)} over`
-    : `${roundHalfUp(((ratingMa - loadMa) / ratingMa) * 100, 1).toFixed(1)}% headroom`;
+  const headroom = ((ratingMa - loadMa) / ratingMa) * 100;
   return {
-    isOverloaded,
-    share: loadMa / ratingMa,
-    figures,
-    verdict,
-    summary: isOverloaded ? verdict : `${figures}, ${verdict}`,
+    headroom,
+    isOver: headroom < 0,
+    figures: `${formatNumber(loadMa)} of ${formatAmount(ratingMa, 'mA')}`,
+    verdict:
+      headroom < 0
+        ? `${formatAmount(loadMa - ratingMa, 'mA', 8)} over`
+        : `${roundHalfUp(headroom, 1).toFixed(1)}% headroom`,
   };
 }
 
-/** Footage needed against the maximum, if one is set. Null until the sign has a segment. */
-export function footageOf({ totalLengthFt, sectionCount, transformerMaxFt: maxFt }) {
-  if (!sectionCount) return null;
-  const electrodesFt = sectionCount * FEET_PER_ELECTRODE_PAIR;
-  const neededFt = roundHalfUp(totalLengthFt + electrodesFt, 1);
-  const glass = `${formatAmount(totalLengthFt, 'ft')} of glass`;
-  const sum = `${glass} + ${electrodesFt} ft for ${counted(sectionCount, 'electrode pair')}`;
-  if (maxFt == null) return { sum, isOver: false, figures: `${neededFt} ft needed` };
-  return {
-    sum,
-    isOver: neededFt > maxFt,
-    share: neededFt / maxFt,
-    figures: `${neededFt} of ${formatAmount(maxFt, 'ft', 3)}`,
-  };
+/** Footage needed by the segments, against a transformer's maximum if it has one. */
+export function footageOf({ transformerMaxFt: maxFt }, segments) {
+  const neededFt = lengthOf(segments) + sectionCountOf(segments) * FEET_PER_ELECTRODE_PAIR;
+  if (maxFt == null) {
+    return { neededFt, isOver: false, figures: `${formatAmount(neededFt, 'ft', 1)} needed` };
+  }
+  const shownTo = (decimals) => [
+    roundHalfUp(neededFt, decimals),
+    roundHalfUp(maxFt, Math.max(decimals, 2)),
+  ];
+  const orderOf = ([needed, max]) => Math.sign(needed - max);
+  const order = orderOf(shownTo(EXACT_DECIMALS));
+  // As few digits as show the two figures in their true order.
+  let decimals = 1;
+  while (orderOf(shownTo(decimals)) !== order) decimals++;
+  return { neededFt, isOver: order > 0, figures: `${shownTo(decimals).join(' of ')} ft` };
 }
 
-/** What to tell someone who has typed volts where kV belong, if they have. */
-export const voltsForKilovolts = (value) =>
-  value >= IMPOSSIBLE_KV &&
-  `enter kilovolts: ${formatNumber(value)} V is ${formatNumber(value / 1000)} kV`;
+export function footageSum(segments) {
+  const pairs = sectionCountOf(segments);
+  return `${formatAmount(lengthOf(segments), 'ft', 1)} of glass + ${pairs * FEET_PER_ELECTRODE_PAIR} ft for ${counted(pairs, 'electrode pair')}`;
+}
 
-export const kilovoltWarning = (transformerKv) =>
-  transformerKv > USUAL_MAX_KV
-    ? `Over ${USUAL_MAX_KV} kV is unusual for neon. Check the nameplate.`
-    : null;
+/** A transformer, judged alone on the segments that it feeds. */
+export function circuitOf(transformer, segments, number) {
+  const [load, footage] = [loadOf(transformer), footageOf(transformer, segments)];
+  const warnings = [load?.isOver && 'Overload', footage.isOver && 'Over footage'].filter(Boolean);
+  return { number, transformer, segments, load, footage, warnings };
+}
 
-/** Whether kV or mA has moved from the rating that a maximum footage was entered for. */
-export const ratingMovedFrom = (earlier, current) =>
-  ['transformerKv', 'transformerMa'].some(
-    (field) => earlier[field] != null && earlier[field] !== current[field],
-  );
+export const circuitsOf = ({ project, segments }) =>
+  transformersOf(project).map((one, i) => circuitOf(one, segmentsOn(i + 1, segments), i + 1));
+
+/** For a load that has no rating to stand against. */
+export const loneLoadOf = ({ estimatedLoadMa }) =>
+  estimatedLoadMa == null ? '' : `Load ${formatAmount(estimatedLoadMa, 'mA')}`;
+
+/** For a project's row: the load with the least headroom, or else whatever is known. */
+export function headlineOf(circuits) {
+  const [worst] = circuits
+    .flatMap(({ load }) => load ?? [])
+    .sort((a, b) => a.headroom - b.headroom);
+  const first = (show) => circuits.map(({ transformer }) => show(transformer)).find(Boolean);
+  const figure =
+    worst?.figures ?? first(loneLoadOf) ?? (first(formatRating) && `Rated ${first(formatRating)}`);
+  return figure && circuits.length > 1 ? `${figure} +${circuits.length - 1}` : figure;
+}
+
+/** A circuit to scale, in shares of its picture's width: `tubes` of one colour, and the maximum. */
+export function stripOf({ transformer: { transformerMaxFt }, segments, footage }) {
+  const widthFt = Math.max(footage.neededFt, transformerMaxFt ?? 0) || 1;
+  const electrode = FEET_PER_ELECTRODE_PAIR / 2 / widthFt;
+  const tubes = [];
+  let end = 0;
+  for (const section of sectionsOf(segments)) {
+    let run;
+    end += electrode;
+    for (const { tube, lengthFt } of section) {
+      const swatch = swatchOf(tube);
+      if (!run || run.swatch !== swatch) tubes.push((run = { swatch, start: end }));
+      run.end = end += lengthFt / widthFt;
+    }
+    end += electrode;
+  }
+  return { tubes, end, mark: transformerMaxFt ? transformerMaxFt / widthFt : null };
+}

@@ -4,7 +4,13 @@ import { shorten } from '../format/text';
 const SUFFIX = ' (repeat)';
 
 export const repeatName = (name) =>
-  shorten(name, NAME_MAX_CHARACTERS - SUFFIX.length).trimEnd() + SUFFIX;
+  name.endsWith(SUFFIX)
+    ? name
+    : shorten(name, NAME_MAX_CHARACTERS - SUFFIX.length).trimEnd() + SUFFIX;
+
+/** The oldest repeat of a deleted project has only its name to say so. */
+export const isRepeat = ({ sourceProjectId, name }) =>
+  Boolean(sourceProjectId) || name.endsWith(SUFFIX);
 
 /** Whole records are copied and then reset, so that a field added later carries over. */
 export const repeatOf = ({ project, segments, links }, { id, newId, now }) => ({

@@ -1,12 +1,34 @@
 import { roundHalfUp } from '../format/numbers';
+import { groupBy } from '../records/grouping';
+import { transformerNumberOf } from './transformers';
+
+/** Unrounded. */
+export const lengthOf = (segments) => segments.reduce((sum, { lengthFt }) => sum + lengthFt, 0);
+
+export const sectionCountOf = (segments) =>
+  new Set(segments.map((segment) => segment.sectionNumber)).size;
 
 export const totalsOf = (segments) => ({
-  totalLengthFt: roundHalfUp(
-    segments.reduce((sum, segment) => sum + segment.lengthFt, 0),
-    1,
-  ),
-  sectionCount: new Set(segments.map((segment) => segment.sectionNumber)).size,
+  totalLengthFt: roundHalfUp(lengthOf(segments), 1),
+  sectionCount: sectionCountOf(segments),
 });
+
+/** Each section's segments, in the order that the sections first appear. */
+export const sectionsOf = (segments) => [...groupBy(segments, 'sectionNumber').values()];
+
+export const segmentsOn = (number, segments) =>
+  segments.filter((segment) => transformerNumberOf(segment) === number);
+
+export const sectionMatesOf = ({ id, sectionNumber }, segments) =>
+  segments.filter((other) => other.sectionNumber === sectionNumber && other.id !== id);
+
+/** What to pull from the rack: { tube, lengthFt, count } for each tube in a build's segments. */
+export const glassTotalsOf = (segments) =>
+  Array.from(groupBy(segments, 'tube'), ([tube, own]) => ({
+    tube,
+    lengthFt: lengthOf(own),
+    count: own.length,
+  }));
 
 export const inLayoutOrder = (segments) => [...segments].sort((a, b) => a.position - b.position);
 
@@ -14,7 +36,13 @@ const oneAfterHighest = (segments, field, first) =>
   segments.reduce((next, segment) => Math.max(next, segment[field] + 1), first);
 
 export const nextPosition = (segments) => oneAfterHighest(segments, 'position', 0);
-export const nextSectionNumber = (segments) => oneAfterHighest(segments, 'sectionNumber', 1);
+
+/** A new segment starts like the one before, in a section of its own. */
+export function proposedSegment(layout) {
+  const { tubeId, hardwareId, transformerNumber } = layout[layout.length - 1] ?? {};
+  const sectionNumber = oneAfterHighest(layout, 'sectionNumber', 1);
+  return { tubeId, hardwareId, transformerNumber, sectionNumber };
+}
 
 export function moved(items, from, to) {
   const result = [...items];

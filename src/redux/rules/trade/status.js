@@ -1,3 +1,4 @@
+import { daysBetween, formatWeekday } from '../format/dates';
 import { refusal } from '../refusal';
 
 /** The statuses that a project can move to from each status. */
@@ -12,8 +13,9 @@ export const statusAndDateOf = ({ status, installDate }) => ({
   installDate: installDate ?? null,
 });
 
-export const sameStatusAndDate = (a, b) =>
-  a.status === b.status && statusAndDateOf(a).installDate === statusAndDateOf(b).installDate;
+/** Whether a project stands as a change left it. Its totals only follow the rest. */
+export const isUnchangedSince = ({ after }, { totalLengthFt, sectionCount, ...project }) =>
+  Object.keys(project).every((field) => project[field] === after[field]);
 
 export const isDatedAhead = ({ installDate }, today) => installDate != null && installDate > today;
 
@@ -27,3 +29,24 @@ export function statusAndDateAfter(project, status, { today, useToday = false })
   const takesToday = status === 'installed' && (useToday || installDate === null);
   return { status, installDate: takesToday ? today : installDate };
 }
+
+export const describeInstallation = ({ installDate }) =>
+  installDate ? `Installation ${formatWeekday(installDate)}` : 'No installation date';
+
+const OVERDUE = 'Overdue';
+
+/** The heading that an active job stands under. */
+function dueGroupOf({ installDate }, today) {
+  if (!installDate) return 'No date';
+  if (installDate < today) return OVERDUE;
+  return daysBetween(today, installDate) <= 7 ? 'Next 7 days' : 'Later';
+}
+
+/** Active jobs, in their order, with a { heading } before each group. */
+export const underDueHeadings = (projects, today) =>
+  projects.flatMap((project, i) => {
+    const heading = dueGroupOf(project, today);
+    return i > 0 && heading === dueGroupOf(projects[i - 1], today)
+      ? project
+      : [{ heading, isUrgent: heading === OVERDUE }, project];
+  });

@@ -25,12 +25,17 @@ export const transformersOf = (project) => [
 export const withTransformers = (project, [first, ...extra]) => ({
   ...project,
   ...fieldsAmong(project, first),
-  ...((extra.length > 0 || project.extraTransformers) && {
+  ...((extra.length > 0 || project.extraTransformers?.length > 0) && {
     extraTransformers: extra.length > 0 ? extra.map((one) => fieldsAmong(one)) : null,
   }),
 });
 
 export const transformerNumberOf = (segment) => segment.transformerNumber ?? 1;
+
+export const onTransformer = (segment, number) => ({
+  ...segment,
+  transformerNumber: number === 1 ? null : number,
+});
 
 export const transformerName = (number) => `Transformer ${number}`;
 
@@ -50,3 +55,6 @@ export const formatRating = ({ transformerKv, transformerMa }) =>
   ]
     .filter(Boolean)
     .join(' / ');
+
+export const describeTransformer = (transformer, number) =>
+  [transformerName(number), formatRating(transformer)].filter(Boolean).join(', ');

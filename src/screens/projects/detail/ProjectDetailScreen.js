@@ -1,59 +1,87 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button } from '../../../components/Button';
+import { Button, LinkButton } from '../../../components/Button';
+import { List } from '../../../components/List';
+import { SectionHead, SectionText } from '../../../components/Section';
 import { BAR_TEXT_SCALE } from '../../../components/Text';
-import { useCommand } from '../../../hooks/useCommand';
-import { useOneAtATime } from '../../../hooks/useOneAtATime';
-import { repeatProject } from '../../../redux/commands/projects';
-import { createProjectDetailSelector } from '../../../redux/selectors/projectDetail';
+import { Stack } from '../../../components/layout';
+import { transformerNumberOf, transformersOf } from '../../../redux/rules/trade/transformers';
+import { selectProjectDetail } from '../../../redux/selectors/projectDetail';
 import { DeletedScreen, PushedScreen } from '../../shared/frames';
-import { SegmentList } from '../segments/SegmentList';
+import { SegmentRow } from '../segments/SegmentRow';
+import { ChangeNotice } from './ChangeNotice';
+import { PowerCard } from './PowerCard';
+import { ProjectActions } from './ProjectActions';
 import { ProjectRecords } from './ProjectRecords';
-import { ProjectSummary } from './ProjectSummary';
-
-function DuplicateButton({ project }) {
-  const navigation = useNavigation();
-  const run = useCommand();
-  const oneAtATime = useOneAtATime();
-  const duplicate = oneAtATime(async () => {
-    const done = await run(repeatProject({ sourceId: project.id }));
-    if (done) navigation.push('ProjectDetail', { id: done.result, isCopy: true });
-  });
-
-  return (
-    <Button
-      kind="primary"
-      icon="repeat"
-      label="Duplicate as repeat order"
-      maxScale={BAR_TEXT_SCALE}
-      onPress={duplicate}
-    />
-  );
-}
+import { ProjectSummary, fitsInBar } from './ProjectSummary';
 
 export function ProjectDetailScreen({ navigation, route }) {
-  const { id, isCopy } = route.params;
-  const detail = useSelector(useMemo(() => createProjectDetailSelector(id), [id]));
-  if (!detail) return <DeletedScreen title="Project" />;
+  const { id } = route.params;
+  const detail = useSelector((state) => selectProjectDetail(state, id));
+  const [lastChange, setLastChange] = useState(null);
+  const open = (screen, params) => navigation.navigate(screen, { projectId: id, ...params });
+  // A family shares one screen, so that repeats do not pile up.
+  const showProject = (otherId) => navigation.setParams({ id: otherId });
 
-  const { project, segments } = detail;
-  function edit(focus) {
-    if (isCopy) navigation.setParams({ isCopy: false });
-    navigation.navigate('ProjectForm', { projectId: id, focus });
+  function edit(focus, number) {
+    setLastChange(null);
+    open('ProjectForm', focus && { focus, number });
   }
-  const isJustCopied = isCopy && project.updatedAt === project.createdAt;
+
+  if (!detail) return <DeletedScreen title="Project" />;
+  const { project, segments } = detail;
+  const hasSeveral = transformersOf(project).length > 1;
+
+  const header = (
+    <>
+      <Stack gap="m">
+        <ProjectSummary project={project} family={detail.family} />
+        <ProjectActions project={project} onChange={setLastChange} onRepeat={showProject} />
+        <PowerCard detail={detail} onEdit={edit} />
+      </Stack>
+      <SectionHead title="Segments">
+        {segments.length > 1 && <LinkButton label="Reorder" onPress={() => open('Reorder')} />}
+      </SectionHead>
+    </>
+  );
+
   return (
     <PushedScreen
-      title="Project"
-      onEdit={() => edit()}
-      footer={<DuplicateButton project={project} />}
+      title={fitsInBar(project.name) ? project.name : 'Project'}
+      onEdit={edit}
+      footer={
+        <>
+          {lastChange && (
+            <ChangeNotice
+              change={lastChange}
+              project={project}
+              onChange={setLastChange}
+              onEdit={edit}
+            />
+          )}
+          <Button
+            kind="primary"
+            icon="add"
+            label="Add segment"
+            maxScale={BAR_TEXT_SCALE}
+            onPress={() => open('SegmentForm')}
+          />
+        </>
+      }
     >
-      <SegmentList
-        project={project}
-        segments={segments}
-        above={<ProjectSummary detail={detail} isJustCopied={isJustCopied} onEdit={edit} />}
-        below={<ProjectRecords detail={detail} />}
+      <List
+        restartOn={id}
+        data={segments}
+        renderRow={(segment, style) => (
+          <SegmentRow
+            {...segment}
+            mark={hasSeveral && transformerNumberOf(segment)}
+            style={style}
+          />
+        )}
+        header={header}
+        empty={<SectionText>No segments. Add one for each piece of glass.</SectionText>}
+        footer={<ProjectRecords detail={detail} onChange={setLastChange} onOpenKin={showProject} />}
       />
     </PushedScreen>
   );

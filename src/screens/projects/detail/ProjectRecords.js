@@ -1,92 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
-import { useFeedback } from '../../../components/Feedback';
-import { Facts, Section, SectionHead, SectionText } from '../../../components/Section';
-import { Padded } from '../../../components/layout';
-import { useCommand } from '../../../hooks/useCommand';
-import { deleteProject } from '../../../redux/commands/projects';
+import { StyleSheet } from 'react-native';
+import { LinkButton } from '../../../components/Button';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { SCALES } from '../../../components/theme';
 import { formatDayOf } from '../../../redux/rules/format/dates';
-import { countedParts, listed, quoted } from '../../../redux/rules/format/text';
-import { LinkRow } from './LinkRow';
+import { joinParts } from '../../../redux/rules/format/text';
+import { RecordRow } from '../../shared/RecordRow';
 import { ServiceRow } from '../../shared/ServiceRow';
-import { renderWithStatus } from '../../shared/ProjectRow';
+import { DeleteProjectButton } from './DeleteProjectButton';
+import { FamilySection } from './FamilySection';
+import { GlassSection } from './GlassSection';
 
-function whatDeletingDoes({ segments, links, entries, repeats }) {
-  const goes = countedParts({ segment: segments.length, 'hardware link': links.length });
-  const stays = countedParts({ 'service entry': entries.length, repeat: repeats.length });
-  return [
-    `Deleted for good: the project${goes.length > 0 ? `, with ${listed(goes)}` : ''}.`,
-    stays.length > 0 && `Kept, without their link to it: ${listed(stays)}.`,
-    goes.length > 0 && 'Tubes and hardware stay in their libraries.',
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+const styles = StyleSheet.create({ dates: { paddingVertical: SCALES.space.l } });
+
+function AddLink({ screen, projectId, ...words }) {
+  const navigation = useNavigation();
+  return <LinkButton {...words} onPress={() => navigation.navigate(screen, { projectId })} />;
 }
 
-function DeleteButton({ detail }) {
-  const { project } = detail;
-  const { goBack } = useNavigation();
-  const run = useCommand();
-  const { confirm } = useFeedback();
-
-  async function remove() {
-    const isConfirmed = await confirm({
-      title: `Delete ${quoted(project.name)}?`,
-      message: whatDeletingDoes(detail),
-      label: 'Delete project',
-    });
-    if (isConfirmed && (await run(deleteProject({ id: project.id })))) goBack();
-  }
-
-  return <Button kind="danger" label="Delete" onPress={remove} />;
+function LinkRow({ projectId, hardwareId, hardware, quantity }) {
+  const navigation = useNavigation();
+  return (
+    <RecordRow
+      collection="hardware"
+      record={hardware}
+      end={<Text variant="figure">{`× ${quantity}`}</Text>}
+      onPress={() => navigation.navigate('HardwareLink', { projectId, hardwareId })}
+    />
+  );
 }
 
 /** The part of a project's screen below its segments. */
-export function ProjectRecords({ detail }) {
-  const navigation = useNavigation();
-  const { project, links, entries, repeats } = detail;
-  const addButton = (label, text, screen) => (
-    <Button
-      kind="quiet"
-      icon="add"
-      {...{ label, text }}
-      onPress={() => navigation.navigate(screen, { projectId: project.id })}
-    />
-  );
+export function ProjectRecords({ detail, onChange, onOpenKin }) {
+  const { project, segments, links, entries } = detail;
+  const { id: projectId, createdAt, updatedAt } = project;
   return (
     <>
+      <GlassSection {...{ projectId, segments, onChange }} />
       <Section
         title="Hardware"
-        action={addButton('Link hardware', 'Link', 'HardwareLink')}
+        action={
+          <AddLink label="Link hardware" text="Link" screen="HardwareLink" projectId={projectId} />
+        }
         items={links}
-        renderItem={(link) => <LinkRow key={link.hardwareId} link={link} project={project} />}
+        renderItem={(link) => <LinkRow key={link.hardwareId} {...link} />}
         empty="No hardware linked."
       />
-      {Boolean(project.notes) && (
-        <>
-          <SectionHead title="Notes" />
-          <SectionText tone="text" selectable>
-            {project.notes}
-          </SectionText>
-        </>
-      )}
       <Section
         title="Service entries"
-        action={addButton('Add service entry', 'Add', 'ServiceForm')}
+        action={
+          <AddLink
+            label="Add service entry"
+            text="Add"
+            screen="ServiceForm"
+            projectId={projectId}
+          />
+        }
         items={entries}
         renderItem={(entry) => <ServiceRow key={entry.id} entry={entry} hidesProject />}
         empty="No service entries."
       />
-      <Section title="Repeats" items={repeats} renderItem={renderWithStatus} />
-      <Padded $gap="l">
-        <Facts
-          facts={{
-            Created: formatDayOf(project.createdAt),
-            Updated: formatDayOf(project.updatedAt),
-          }}
-        />
-        <DeleteButton detail={detail} />
-      </Padded>
+      <FamilySection detail={detail} onOpen={onOpenKin} />
+      <Text variant="small" tone="muted" centred style={styles.dates}>
+        {joinParts(`Created ${formatDayOf(createdAt)}`, `Updated ${formatDayOf(updatedAt)}`)}
+      </Text>
+      <DeleteProjectButton id={projectId} />
     </>
   );
 }

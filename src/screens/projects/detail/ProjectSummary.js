@@ -1,39 +1,58 @@
+import { useState } from 'react';
+import { LinkButton } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { Inset, Stack, Wrap } from '../../../components/layout';
-import { formatDay } from '../../../redux/rules/format/dates';
-import { PowerPanel } from './PowerPanel';
-import { projectChips } from '../../shared/ProjectRow';
-import { CopiedNotice, RecheckNotice, RepeatOrigin } from './RepeatOrigin';
-import { StatusActions } from './StatusActions';
+import { Fill, Row, Stack } from '../../../components/layout';
+import { joinParts, startOf } from '../../../redux/rules/format/text';
+import { STATUSES } from '../../../redux/rules/records/vocabulary';
+import { repeatLabel } from '../../../redux/rules/trade/family';
+import { describeInstallation } from '../../../redux/rules/trade/status';
 
-/** The part of a project's screen above its segments. */
-export function ProjectSummary({ detail, isJustCopied, onEdit }) {
-  const { project, segments, links, origin } = detail;
+const FOLDED_CHARACTERS = 110;
+const UNFOLDED_LINES = 3;
+const TITLE_CHARACTERS = 34;
+
+/** A longer name could be cut short in the screen's bar, so it stands on the page instead. */
+export const fitsInBar = (name) => name.length <= TITLE_CHARACTERS;
+
+function Notes({ notes }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const isLong = notes.length > FOLDED_CHARACTERS || notes.split('\n').length > UNFOLDED_LINES;
+  const toggle = (label, text) => (
+    <LinkButton {...{ label, text }} aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} />
+  );
   return (
     <>
-      <Inset $gap="l">
-        <Stack $gap="xs">
-          <Text role="heading" variant="title">
-            {project.name}
+      <Row>
+        <Fill>
+          <Text variant="small" selectable>
+            {isLong && !isOpen ? startOf(notes, FOLDED_CHARACTERS) : notes}
           </Text>
-          {Boolean(project.clientLocation) && <Text tone="muted">{project.clientLocation}</Text>}
-          <Wrap>
-            {projectChips(project, true)}
-            <Text variant="small" tone="muted" figures>
-              {project.installDate
-                ? `Installation ${formatDay(project.installDate)}`
-                : 'No installation date'}
-            </Text>
-          </Wrap>
-        </Stack>
-        {isJustCopied && (
-          <CopiedNotice {...{ project, segments, links }} onCheck={() => onEdit()} />
-        )}
-        <StatusActions project={project} />
-        {origin?.recheckReason && <RecheckNotice reason={origin.recheckReason} onEdit={onEdit} />}
-        <PowerPanel project={project} onEdit={onEdit} />
-      </Inset>
-      {origin && <RepeatOrigin {...origin} />}
+        </Fill>
+        {isLong && !isOpen && toggle('More notes', 'More')}
+      </Row>
+      {isLong && isOpen && toggle('Fold notes')}
     </>
+  );
+}
+
+export function ProjectSummary({ project, family }) {
+  const { name, clientLocation, status, notes } = project;
+  return (
+    <Stack gap="xs">
+      {!fitsInBar(name) && (
+        <Text role="heading" variant="heading">
+          {name}
+        </Text>
+      )}
+      <Text variant="small" tone="muted">
+        {joinParts(
+          clientLocation,
+          repeatLabel(family, project),
+          STATUSES[status],
+          describeInstallation(project),
+        )}
+      </Text>
+      {Boolean(notes) && <Notes notes={notes} />}
+    </Stack>
   );
 }

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { AddButton, Button } from '../../../components/Button';
+import styled from 'styled-components/native';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { List } from '../../../components/List';
-import { SectionHead, SectionText } from '../../../components/Section';
+import { SectionText } from '../../../components/Section';
 import { Tabs } from '../../../components/Tabs';
 import { SearchBox } from '../../../components/fields/TextField';
 import { Inset } from '../../../components/layout';
-import { STATUSES } from '../../../redux/rules/records/vocabulary';
-import { formatCount } from '../../../redux/rules/format/numbers';
-import { selectProjectList, selectStatusCount } from '../../../redux/selectors/projectList';
-import { DrawerScreen } from '../../shared/frames';
-import { ProjectRow } from '../../shared/ProjectRow';
+import { space } from '../../../components/theme';
 import { useToday } from '../../../hooks/useToday';
+import { formatCount } from '../../../redux/rules/format/numbers';
+import { STATUSES, STATUS_NAMES } from '../../../redux/rules/records/vocabulary';
+import { underDueHeadings } from '../../../redux/rules/trade/status';
+import { selectProjectList, selectStatusCount } from '../../../redux/selectors/projectList';
+import { ProjectRow, useOpenProject } from '../../shared/ProjectRow';
+import { DrawerScreen } from '../../shared/frames';
 import { ExportReminder } from './ExportReminder';
 
 const EMPTY_MESSAGES = {
@@ -21,86 +24,93 @@ const EMPTY_MESSAGES = {
   archived: 'Archive a project to put it away. It can still be found and repeated.',
 };
 
-const selectCounts = (state) =>
-  Object.keys(STATUSES).map((status) => selectStatusCount(state, status));
+const Gap = styled.View`
+  height: ${space('l')};
+`;
 
-function useTabs() {
-  const counts = useSelector(selectCounts, shallowEqual);
-  return Object.entries(STATUSES).map(([value, label], i) => ({
+function StatusTabs({ query, ...props }) {
+  const counts = useSelector(
+    (state) => STATUS_NAMES.map((status) => selectStatusCount(state, status, query)),
+    shallowEqual,
+  );
+  const tabs = STATUS_NAMES.map((value, i) => ({
     value,
-    label,
-    count: formatCount(counts[i]),
+    label: `${STATUSES[value]} ${formatCount(counts[i])}`,
   }));
+  return <Tabs tabs={tabs} {...props} />;
 }
 
 function NoProjects({ tab, isSearch, onCreate }) {
-  if (isSearch) {
-    return (
-      <EmptyState
-        icon="search"
-        title="No matches"
-        message="No project in any tab has all those words in its name or location."
-      />
-    );
-  }
-  return (
+  return isSearch ? (
+    <EmptyState
+      icon="search"
+      title="No matches"
+      message="No project in any tab has all those words in its name, location or notes."
+    />
+  ) : (
     <EmptyState icon="sign" title={`No ${tab} jobs yet`} message={EMPTY_MESSAGES[tab]}>
       {tab === 'active' && <Button kind="primary" label="Create project" onPress={onCreate} />}
     </EmptyState>
   );
 }
 
-function ProjectFinder({ onCreate }) {
+function withHeadings({ inTab, elsewhere }, tab, today) {
+  if (elsewhere?.length) return [...inTab, { heading: 'In other tabs' }, ...elsewhere];
+  return tab === 'active' && !elsewhere ? underDueHeadings(inTab, today) : inTab;
+}
+
+function Projects({ tab, query, onCreate }) {
+  const today = useToday();
+  const openProject = useOpenProject();
+  const found = useSelector((state) => selectProjectList(state, tab, query));
+  const items = withHeadings(found, tab, today);
+  const isOnlyElsewhere = found.inTab.length === 0 && items.length > 0;
+  return (
+    <List
+      restartOn={`${tab} ${query}`}
+      data={items}
+      renderRow={(project, style) => (
+        <ProjectRow
+          {...{ project, style, today, query }}
+          showsStatus={project.status !== tab}
+          onOpen={openProject}
+        />
+      )}
+      header={
+        <>
+          <ExportReminder today={today} />
+          {(isOnlyElsewhere || !items[0]?.heading) && <Gap />}
+          {isOnlyElsewhere && <SectionText>No {tab} jobs match.</SectionText>}
+        </>
+      }
+      empty={<NoProjects tab={tab} isSearch={Boolean(found.elsewhere)} onCreate={onCreate} />}
+    />
+  );
+}
+
+export function ProjectListScreen({ navigation }) {
   const [tab, setTab] = useState('active');
   const [query, setQuery] = useState('');
-  const today = useToday();
-  const tabs = useTabs();
-  const { projects, countInTab, isSearch } = useSelector((state) =>
-    selectProjectList(state, tab, query),
-  );
 
   function create() {
     // A search or another tab would hide the new project.
     setTab('active');
     setQuery('');
-    onCreate();
+    navigation.navigate('ProjectForm');
   }
 
-  const renderItem = ({ item, index }) => (
-    <>
-      {index === 0 && countInTab === 0 && <SectionText>No {tab} jobs match.</SectionText>}
-      {index === countInTab && <SectionHead title="In other tabs" />}
-      <ProjectRow project={item} showsStatus={index >= countInTab} />
-    </>
-  );
-
   return (
-    <>
-      <Inset>
+    <DrawerScreen title="Projects" addLabel="Add project" onAdd={create}>
+      <Inset gap="xs">
         <SearchBox
           label="Search projects"
-          placeholder="Name or location"
+          placeholder="Name, location or notes"
           value={query}
           onChange={setQuery}
         />
+        <StatusTabs query={query} value={tab} onChange={setTab} />
       </Inset>
-      <Tabs tabs={tabs} value={tab} onChange={setTab} />
-      <List
-        restartOn={`${tab} ${query}`}
-        ListHeaderComponent={<ExportReminder today={today} />}
-        data={projects}
-        renderItem={renderItem}
-        ListEmptyComponent={<NoProjects tab={tab} isSearch={isSearch} onCreate={create} />}
-      />
-      <AddButton label="Add project" onPress={create} />
-    </>
-  );
-}
-
-export function ProjectListScreen({ navigation }) {
-  return (
-    <DrawerScreen title="Projects">
-      <ProjectFinder onCreate={() => navigation.navigate('ProjectForm')} />
+      <Projects tab={tab} query={query} onCreate={create} />
     </DrawerScreen>
   );
 }

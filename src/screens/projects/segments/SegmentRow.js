@@ -1,36 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { ListRow } from '../../../components/List';
+import { ListRow, RowLine } from '../../../components/ListRow';
+import { NumberMark } from '../../../components/NumberMark';
+import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
-import { powerMismatch, tubeDetails, tubeName } from '../../../redux/rules/trade/library';
 import { joinParts } from '../../../redux/rules/format/text';
 import { formatFeet } from '../../../redux/rules/format/units';
-import { selectSettings } from '../../../redux/selectors/workshop';
-import { Mismatch } from '../detail/LinkRow';
+import { tubeName } from '../../../redux/rules/trade/library';
+import { swatchOf } from '../../../redux/rules/trade/swatches';
 
-export function SegmentRow({ segment, project }) {
+/** `mark` is the number of its transformer, where the sign has several. */
+export function SegmentRow({ id, projectId, label, lengthFt, sectionNumber, tube, mark, style }) {
   const navigation = useNavigation();
-  const { pressureUnit } = useSelector(selectSettings);
-  const { id, label, tube, hardware } = segment;
-
+  const open = (screen) => () => navigation.navigate(screen, { id, projectId });
   return (
     <ListRow
       title={label}
-      onLongPress={() => navigation.navigate('Reorder', { id, projectId: project.id })}
-      onPress={() => navigation.navigate('SegmentForm', { id, projectId: project.id })}
+      end={
+        <>
+          <Text variant="figure">{formatFeet(lengthFt)}</Text>
+          {mark && <NumberMark number={mark} />}
+        </>
+      }
+      style={style}
+      onPress={open('SegmentForm')}
+      onLongPress={open('Reorder')}
     >
-      <Text variant="label" figures>
-        {joinParts(formatFeet(segment.lengthFt), tube ? tubeName(tube) : 'No tube')}
-      </Text>
-      <Text variant="small" tone="muted">
-        {[
-          tube && tubeDetails(tube, pressureUnit),
-          joinParts(`Electrode pair ${segment.sectionNumber}`, hardware?.name),
-        ]
-          .filter(Boolean)
-          .join('\n')}
-      </Text>
-      {hardware && <Mismatch message={powerMismatch(hardware, project)} />}
+      <RowLine
+        before={tube && <Swatch name={swatchOf(tube)} />}
+        text={joinParts(tube ? tubeName(tube) : 'No tube', `Electrode pair ${sectionNumber}`)}
+      />
     </ListRow>
   );
 }

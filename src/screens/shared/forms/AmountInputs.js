@@ -14,7 +14,7 @@ export function AmountInputs({ amount, unit }) {
   }, [chosenUnit, amount.name, getFieldState, trigger]);
 
   return (
-    <Columns $gap="m">
+    <Columns gap="m">
       <Column>
         <Input {...amount} keyboard="decimal" />
       </Column>

@@ -1,43 +1,36 @@
-import { useLayoutEffect, useRef } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { createContext, useContext } from 'react';
+import { useController } from 'react-hook-form';
 import { TextField } from '../../../components/fields/TextField';
+import { Group } from '../../../components/layout';
 
-/**
- * Binds a field component, by default a text field, to the form's input of that name.
- * When `preset` changes, the input takes it, unless the user has edited the input.
- */
-export function Input({ name, preset, as: Control = TextField, ...props }) {
-  const { getValues, resetField, setValue } = useFormContext();
+export const FormContext = createContext(null);
+
+/** Binds a field component, by default a text field, to the form's input of that name. */
+export function Input({ name, as, onChanged, ...props }) {
+  const { control, getFieldState } = useContext(FormContext);
   const {
     field: { value, onChange, onBlur, ref },
     fieldState: { error },
-  } = useController({ name });
-  const isEdited = useRef(false);
-  const lastPreset = useRef(preset);
-
-  useLayoutEffect(() => {
-    if (preset === lastPreset.current) return;
-    lastPreset.current = preset;
-    const entered = getValues(name);
-    resetField(name, { defaultValue: preset });
-    if (isEdited.current) setValue(name, entered, { shouldDirty: true });
-  }, [preset, name, getValues, resetField, setValue]);
-
-  function edit(entered) {
-    isEdited.current = true;
-    onChange(entered);
-  }
+  } = useController({ name, control });
+  const Control = as ?? TextField;
 
   return (
     <Control
       {...{ value, ref }}
       error={error?.message}
-      onChange={edit}
+      onChange={(entered) => {
+        onChange(entered);
+        onChanged?.(entered, value);
+      }}
       // An error under a field that was only passed over would move the control being tapped.
-      onBlur={() => isEdited.current && onBlur()}
+      onBlur={() => getFieldState(name).isDirty && onBlur()}
       {...props}
     />
   );
 }
 
-export const NotesInput = () => <Input name="notes" label="Notes" multiline />;
+export const NotesInput = () => (
+  <Group>
+    <Input name="notes" label="Notes" multiline />
+  </Group>
+);

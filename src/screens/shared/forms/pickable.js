@@ -4,39 +4,42 @@ import {
   describeSegment,
   describeTube,
 } from '../../../redux/rules/trade/descriptions';
+import { selectRepeatLabel } from '../../../redux/selectors/families';
 import {
-  selectHardwareChoices,
-  selectSegmentChoices,
-  selectTubeChoices,
-} from '../../../redux/selectors/pickers';
-import { selectProjectChoices } from '../../../redux/selectors/projectList';
+  selectMatchingHardware,
+  selectMatchingSegments,
+  selectMatchingTubes,
+} from '../../../redux/selectors/matches';
+import { selectMatchingProjects } from '../../../redux/selectors/projectList';
+import { selectSettings } from '../../../redux/selectors/workshop';
 
-/** For each collection that a form can pick from. `describe` gives a row's title and detail. */
+/** For each collection that a form can pick from. A description is a row's [title, detail]. */
 export const PICKABLE = {
   tubes: {
     title: 'Choose a tube',
     searchLabel: 'Search tubes',
-    describe: describeTube,
-    selectMatches: selectTubeChoices,
+    selectDescription: (state, tube) => describeTube(tube, selectSettings(state)),
+    selectMatches: selectMatchingTubes,
     add: { label: 'Add tube', screen: 'TubeForm' },
   },
   hardware: {
     title: 'Choose hardware',
     searchLabel: 'Search hardware',
-    describe: describeHardware,
-    selectMatches: selectHardwareChoices,
+    selectDescription: (state, item) => describeHardware(item),
+    selectMatches: selectMatchingHardware,
     add: { label: 'Add hardware', screen: 'HardwareForm' },
   },
   projects: {
     title: 'Choose a project',
     searchLabel: 'Search projects',
-    describe: describeProject,
-    selectMatches: (state, query) => selectProjectChoices(state, query),
+    selectDescription: (state, project) =>
+      describeProject(project, selectRepeatLabel(state, project)),
+    selectMatches: selectMatchingProjects,
   },
   segments: {
     title: 'Choose a segment',
     searchLabel: 'Search segments',
-    describe: describeSegment,
-    selectMatches: selectSegmentChoices,
+    selectDescription: (state, segment) => describeSegment(segment),
+    selectMatches: selectMatchingSegments,
   },
 };

@@ -1,38 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../components/Feedback';
 import { List } from '../../../components/List';
 import { Facts, SectionHead, SectionText } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { Inset, Panel } from '../../../components/layout';
+import { Cell, Group, Row, Stack } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
 import { deleteLibraryItem } from '../../../redux/commands/library';
+import { quoted } from '../../../redux/rules/format/text';
 import { COLLECTIONS } from '../../../redux/rules/records/collections';
 import { PROJECTS_NAMED, inUseMessage } from '../../../redux/rules/trade/library';
-import { quoted } from '../../../redux/rules/format/text';
+import { selectProjectTitle } from '../../../redux/selectors/families';
 import { selectProjectsUsing } from '../../../redux/selectors/library';
+import { ProjectRow, useOpenProject } from '../ProjectRow';
 import { PushedScreen } from '../frames';
-import { renderWithStatus, useOpenProject } from '../ProjectRow';
-
-const renderProject = ({ item }) => renderWithStatus(item);
 
 /** A tube or hardware item, with the projects that use it. `ifDeleted` says what else that changes. */
-export function LibraryDetail({ collection, item, title, name, facts, formScreen, ifDeleted }) {
+export function LibraryDetail({ collection, item, title, mark, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
+  const store = useStore();
   const openProject = useOpenProject();
   const run = useCommand();
   const { ask, confirm } = useFeedback();
   const projects = useSelector((state) => selectProjectsUsing(state, collection, item.id));
-  const { noun } = COLLECTIONS[collection];
+  const { noun, titleField } = COLLECTIONS[collection];
 
   async function explainInUse() {
+    const titleOf = (project) => selectProjectTitle(store.getState(), project);
     const projectId = await ask({
       title: `This ${noun} is in use`,
-      message: inUseMessage(noun, projects),
+      message: inUseMessage(noun, projects, titleOf),
       actions: projects
         .slice(0, PROJECTS_NAMED)
-        .map((project) => ({ label: `Open ${project.name}`, value: project.id })),
+        .map((project) => ({ label: `Open ${titleOf(project)}`, value: project.id })),
       cancelLabel: 'Close',
     });
     if (projectId) openProject(projectId);
@@ -40,7 +41,7 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
 
   async function remove() {
     const isConfirmed = await confirm({
-      title: `Delete ${quoted(name)}?`,
+      title: `Delete ${quoted(item[titleField])}?`,
       message: ifDeleted ?? 'No project uses it.',
       label: `Delete ${noun}`,
     });
@@ -50,16 +51,21 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
 
   const header = (
     <>
-      <Inset $gap="l">
-        <Text role="heading" variant="title">
-          {name}
-        </Text>
-        <Panel $gap="l">
+      <Stack gap="m">
+        <Group>
+          <Cell>
+            <Row gap="m">
+              {mark}
+              <Text role="heading" aria-level={2} variant="heading">
+                {item[titleField]}
+              </Text>
+            </Row>
+            {Boolean(item.notes) && <Text selectable>{item.notes}</Text>}
+          </Cell>
           <Facts facts={facts} />
-          {Boolean(item.notes) && <Text selectable>{item.notes}</Text>}
-        </Panel>
+        </Group>
         <Button kind="danger" label="Delete" onPress={projects.length ? explainInUse : remove} />
-      </Inset>
+      </Stack>
       <SectionHead title="Used in" />
     </>
   );
@@ -68,9 +74,11 @@ export function LibraryDetail({ collection, item, title, name, facts, formScreen
     <PushedScreen title={title} onEdit={() => navigation.navigate(formScreen, { id: item.id })}>
       <List
         data={projects}
-        renderItem={renderProject}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<SectionText>No project uses this {noun}.</SectionText>}
+        renderRow={(project, style) => (
+          <ProjectRow {...{ project, style }} showsStatus onOpen={openProject} />
+        )}
+        header={header}
+        empty={<SectionText>No project uses this {noun}.</SectionText>}
       />
     </PushedScreen>
   );

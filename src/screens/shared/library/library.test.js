@@ -42,17 +42,19 @@ test('tubes filter by maker, however it was typed, and by gas', async () => {
   const tubes = [
     aTube('Ruby'),
     aTube('Cobalt', { manufacturer: 'NORTHGLASS', gas: 'argon_mercury' }),
+    aTube('Ruby', { id: 'twin' }),
+    aTube('Violet', { manufacturer: 'northglass ', gas: 'other' }),
     aTube('Gold', { manufacturer: 'Lumitube' }),
   ];
   const shown = () => app.texts(/ mm$/).map((name) => name.split(',')[0]);
   await app.launch(recordsOf({ tubes }));
   await app.open('Tube Library');
   await app.tap('Northglass');
-  expect(shown()).toEqual(['Cobalt', 'Ruby']);
+  expect(shown()).toEqual(['Cobalt', 'Ruby', 'Ruby', 'Violet']);
   await app.tap('Neon');
-  expect(shown()).toEqual(['Ruby']);
+  expect(shown()).toEqual(['Ruby', 'Ruby']);
   await app.tap('Northglass');
-  expect(shown()).toEqual(['Gold', 'Ruby']);
+  expect(shown()).toEqual(['Gold', 'Ruby', 'Ruby']);
 });
 
 test('the note on an unused tube keeps the theme’s type', async () => {
@@ -82,4 +84,49 @@ test('Unlink names the linked item, even after another was picked', async () => 
   );
   await app.tapEach('Coil', 'Hardware', 'Shell', 'Unlink');
   await app.see('Unlink “Coil”?');
+});
+
+test('a maker’s filter goes for good with its last tube', async () => {
+  await app.launch(
+    recordsOf({
+      tubes: [aTube('Ruby'), aTube('Rose'), aTube('Gold', { manufacturer: 'Lumitube' })],
+    }),
+  );
+  await app.tapEach(
+    'Open menu',
+    'Tube Library',
+    'Lumitube',
+    'Gold',
+    'Delete',
+    'Delete tube',
+    'Rose',
+    'Edit',
+  );
+  await app.type('Manufacturer', 'Lumitube');
+  await app.tapEach('Save', 'Back');
+  expect(app.texts(/ mm$/)).toEqual(['Rose, 12 mm', 'Ruby, 12 mm']);
+});
+
+test('a search for red lists the red tube first', async () => {
+  await app.launch(
+    recordsOf({
+      tubes: [aTube('Blue', { coating: 'Powdered' }), aTube('Gold'), aTube('Ruby Red')],
+    }),
+  );
+  await app.open('Tube Library');
+  await app.type('Search tubes', 'red');
+  expect(app.texts(/ mm$/)).toEqual(['Ruby Red, 12 mm', 'Blue, 12 mm']);
+});
+
+test('a swatch changes without a question, and 40 mbar names the limit that it passes', async () => {
+  await app.openArrow(
+    {},
+    { ...WITH_SHAFT, settings: [{ pressureUnit: 'mbar', segmentEntryUnit: 'ft' }] },
+  );
+  await app.tapEach('Archive', 'Back', 'Open menu', 'Tube Library', 'Ruby', 'Edit');
+  expect(app.control('Red')).toBeChecked();
+  await app.tapEach('Pink', 'Save', 'Edit');
+  expect((await app.stored()).tubes).toMatchObject([{ swatch: 'pink' }]);
+  await app.type('Fill pressure', '40');
+  await app.see(/^Over 30 torr \(39.997 mbar\) is unusual/);
 });
