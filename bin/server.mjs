@@ -4,8 +4,8 @@ import sirv from 'sirv';
 import { HOST } from './address.mjs';
 
 /** Serves the browser build on loopback. Resolves with the server and its URL. */
-export function serveBuild(port) {
-  const files = sirv(fileURLToPath(new URL('../dist', import.meta.url)), {
+export function serveBuild(port, folder = fileURLToPath(new URL('../dist', import.meta.url))) {
+  const files = sirv(folder, {
     etag: true,
     single: true,
   });
