@@ -1,4 +1,5 @@
 import { generateRecords } from '../testing/generator';
+import { aTube, recordsOf } from '../testing/records';
 import { driveBrowser } from './browserDriver';
 
 const app = driveBrowser();
@@ -26,6 +27,18 @@ async function scrollSteadily() {
   return { distance: await app.page.evaluate(`${SCROLLER}.scrollTop`), blanks };
 }
 
+async function redrawsAtRest() {
+  await app.page.waitForTimeout(1000);
+  await app.page.evaluate(`if (!('redraws' in window)) {
+    const nextFrame = requestAnimationFrame;
+    requestAnimationFrame = (draw) => (redraws++, nextFrame(draw));
+    new MutationObserver(() => redraws++).observe(document.body, { subtree: true, childList: true, attributes: true });
+  }
+  window.redraws = 0`);
+  await app.page.waitForTimeout(500);
+  return app.page.evaluate('redraws');
+}
+
 test.each([
   ['Installed', ['Installed']],
   ['Service Log', ['Open menu', 'Service Log']],
@@ -42,12 +55,30 @@ test('a project of 300 segments scrolls the whole way, and then draws nothing', 
   await app.launch(records);
   await app.tap(records.projects[0].name);
   expect(await scrollSteadily()).toEqual({ distance: 7500, blanks: 0 });
-  await app.page.evaluate(`window.redraws = 0;
-    const nextFrame = requestAnimationFrame;
-    requestAnimationFrame = (draw) => (redraws++, nextFrame(draw));
-    new MutationObserver(() => redraws++).observe(document.body, { subtree: true, childList: true, attributes: true })`);
-  await app.page.waitForTimeout(1000);
-  expect(await app.page.evaluate('redraws')).toBe(0);
+  expect(await redrawsAtRest()).toBe(0);
+});
+
+test('no other screen draws at rest', async () => {
+  const records = generateRecords({ projects: 1, segments: 12 });
+  await app.launch(records);
+  const drawing = [];
+  for (const taps of [
+    [records.projects[0].name, 'Reorder'],
+    ['Move down'],
+    ['Done', 'Build sheet'],
+    ['Back', 'Edit'],
+    ['Cancel', 'Add segment'],
+    ['Tube'],
+    ['Back', 'Cancel', 'Back'],
+    ['Open menu'],
+    ['Tube Library'],
+    ['Open menu', 'Service Log'],
+    ['Open menu', 'Settings'],
+  ]) {
+    await app.tapEach(...taps);
+    if ((await redrawsAtRest()) > 0) drawing.push(taps);
+  }
+  expect(drawing).toEqual([]);
 });
 
 test('coming back from a project keeps the tab, search and scroll position', async () => {
@@ -94,4 +125,13 @@ test('another tab or search starts a scrolled list at its top, and fills the scr
   expect(await scrollDown()).not.toEqual(atTop);
   await app.tap('Clear search');
   expect(await firstAndLastRows()).toEqual(atTop);
+});
+
+test('after a search, the rows are read in the order that they are shown', async () => {
+  await app.launch(
+    recordsOf({ tubes: [aTube('Blue', { coating: 'Powdered' }), aTube('Ruby Red')] }),
+  );
+  await app.open('Tube Library');
+  await app.type('Search tubes', 'red');
+  expect(await app.texts(/ mm$/)).toEqual(['Ruby Red, 12 mm', 'Blue, 12 mm']);
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
@@ -23,6 +24,7 @@ export const DragHandle = ({ label }) => (
 /** Rows that are dragged by their DragHandle. `onMove(from, to)` follows each drop. */
 export function DragList({ data, renderItem, onMove }) {
   const scroller = useAnimatedRef();
+  const [liftedKey, setLiftedKey] = useState(null);
   return (
     <Animated.ScrollView ref={scroller}>
       <Inset>
@@ -30,6 +32,8 @@ export function DragList({ data, renderItem, onMove }) {
           {...{ data, renderItem }}
           customHandle
           scrollableRef={scroller}
+          // Left on, the library would wake for every frame, with no drag under way.
+          autoScrollEnabled={liftedKey !== null}
           rowGap={4}
           overDrag="vertical"
           dragActivationDelay={0}
@@ -38,7 +42,9 @@ export function DragList({ data, renderItem, onMove }) {
           inactiveItemOpacity={0.7}
           activationAnimationDuration={120}
           dropAnimationDuration={120}
+          onDragStart={({ key }) => setLiftedKey(key)}
           onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+          onActiveItemDropped={({ key }) => setLiftedKey((last) => (last === key ? null : last))}
         />
       </Inset>
     </Animated.ScrollView>

@@ -19,8 +19,6 @@ const useStyles = themedStyles(({ colors, radius, space }) => {
   };
 });
 
-const keyOf = (item) => item.id ?? `heading ${item.heading}`;
-const typeOf = (item) => (item.heading ? 'heading' : 'row');
 const FROM_THE_TOP = { disabled: true };
 
 function placeInGroup(data, index) {
@@ -46,8 +44,8 @@ export function List({ data, renderRow, restartOn, header, footer, empty }) {
     <FlashList
       ref={list}
       data={data}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
+      // New keys on a restart, so that rows are reused in order: a browser reads them out in that.
+      keyExtractor={(item) => `${restartOn} ${item.id ?? item.heading}`}
       renderItem={({ item, index }) =>
         item.heading ? (
           <SectionHead title={item.heading} tone={item.isUrgent ? 'warning' : 'muted'} />

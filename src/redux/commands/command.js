@@ -3,7 +3,7 @@ import { localDay } from '../rules/format/dates';
 import { referenceProblem } from '../rules/records/references';
 import { capitalise } from '../rules/format/text';
 import { refusal } from '../rules/refusal';
-import { createRecordChecker } from '../rules/records/schemas';
+import { recordProblem } from '../rules/records/schemas';
 import { workshopStored } from '../workshopSlice';
 
 /** A thunk that updates Redux only after `change` has reached storage. `action` names it in errors. */
@@ -35,7 +35,7 @@ export function existing(records, collection, key) {
 /** Refuses a record that a backup could not restore. */
 export function saveChecked(records, collection, record) {
   const problem =
-    createRecordChecker(collection)(record) ?? referenceProblem(collection, record, records.get);
+    recordProblem(collection, record) ?? referenceProblem(collection, record, records.get);
   if (problem) throw refusal(`${capitalise(problem)}.`);
   records.save(collection, record);
 }

@@ -20,17 +20,21 @@ export const isPageKey = (key) => PAGE_KEY.test(key);
 export const formatText = ({ sizes, recordBytes, revision }) =>
   JSON.stringify({ version: FORMAT_VERSION, pages: sizes, recordBytes, revision });
 
-const isText = (value) => typeof value === 'string';
-
 // Enough to tell a page of the wrong shape. The full schemas would slow every launch.
 const HAS_SHAPE = {
-  projects: (r) => isText(r.id) && isText(r.name) && STATUS_NAMES.includes(r.status),
-  segments: (r) => isText(r.id) && isText(r.projectId) && r.lengthFt > 0,
-  tubes: (r) => isText(r.id) && isText(r.colorCode) && isText(r.manufacturer),
-  hardware: (r) => isText(r.id) && isText(r.name) && isText(r.type),
-  projectHardware: (r) => isText(r.projectId) && isText(r.hardwareId) && r.quantity > 0,
-  serviceEntries: (r) => isText(r.id) && isText(r.performedAt),
-  settings: (r) => isText(r.pressureUnit) && isText(r.segmentEntryUnit),
+  projects: (r) =>
+    typeof r.id === 'string' && typeof r.name === 'string' && STATUS_NAMES.includes(r.status),
+  segments: (r) => typeof r.id === 'string' && typeof r.projectId === 'string' && r.lengthFt > 0,
+  tubes: (r) =>
+    typeof r.id === 'string' &&
+    typeof r.colorCode === 'string' &&
+    typeof r.manufacturer === 'string',
+  hardware: (r) =>
+    typeof r.id === 'string' && typeof r.name === 'string' && typeof r.type === 'string',
+  projectHardware: (r) =>
+    typeof r.projectId === 'string' && typeof r.hardwareId === 'string' && r.quantity > 0,
+  serviceEntries: (r) => typeof r.id === 'string' && typeof r.performedAt === 'string',
+  settings: (r) => typeof r.pressureUnit === 'string' && typeof r.segmentEntryUnit === 'string',
 };
 
 const damaged = (key) => refusal(`The stored document ${quoted(key)} is damaged.`);

@@ -5,29 +5,30 @@ import { groupBy } from '../rules/records/grouping';
 // A workshop holds each collection as an array of pages, and a page is never changed in place.
 // So an index is built for a page when it is first needed, and outlives every save to other pages.
 
-const indexers = new Map();
+const slotsByPage = new WeakMap();
 
-function indexerFor(id, build) {
-  if (!indexers.has(id)) indexers.set(id, cachedByIdentity(build));
-  return indexers.get(id);
+function slotsOn(page, keyOf) {
+  let slots = slotsByPage.get(page);
+  if (!slots) {
+    slotsByPage.set(page, (slots = new Map()));
+    for (let slot = 0; slot < page.length; slot++) slots.set(keyOf(page[slot]), slot);
+  }
+  return slots;
 }
 
-const keyIndexer = (collection) =>
-  indexerFor(collection, (page) => {
-    const { keyOf } = COLLECTIONS[collection];
-    const slots = new Map();
-    for (let slot = 0; slot < page.length; slot++) slots.set(keyOf(page[slot]), slot);
-    return slots;
-  });
+/** For a rewritten page whose records have all kept their slots. */
+export const keepSlots = (page, rewritten) => slotsByPage.set(rewritten, slotsByPage.get(page));
+
+const groupers = {};
 
 export const flatten = (pages) => [].concat(...pages);
 
 /** The page number and slot of a record, or undefined. */
 export function locate(workshop, collection, key) {
-  const slotsOf = keyIndexer(collection);
+  const { keyOf } = COLLECTIONS[collection];
   const pages = workshop[collection];
   for (let page = pages.length - 1; page >= 0; page--) {
-    const slot = slotsOf(pages[page]).get(key);
+    const slot = slotsOn(pages[page], keyOf).get(key);
     if (slot !== undefined) return { page, slot };
   }
   return undefined;
@@ -41,10 +42,11 @@ export function get(workshop, collection, key) {
 export const list = (workshop, collection) => flatten(workshop[collection]);
 
 export function where(workshop, collection, field, value) {
-  const groupsOf = indexerFor(`${collection}.${field}`, (page) => groupBy(page, field));
+  const groupsOf = (groupers[field] ??= cachedByIdentity((page) => groupBy(page, field)));
   let found = [];
-  for (const page of workshop[collection]) {
-    const group = groupsOf(page).get(value);
+  const pages = workshop[collection];
+  for (let page = 0; page < pages.length; page++) {
+    const group = groupsOf(pages[page]).get(value);
     if (group) found = found.concat(group);
   }
   return found;

@@ -1,3 +1,5 @@
+import { keepSlots } from './lookup';
+
 export const PAGE_CHARACTERS = 150_000;
 
 /** A page with its JSON text. */
@@ -53,6 +55,7 @@ export function rewritePages({ pages, sizes }, { edits, added }, pageCharacters)
       edited.text.length > pageCharacters
         ? packPages(edited.records, pageCharacters * 0.9)
         : [edited];
+    if (kept.records.length === records.length) keepSlots(pages[number], kept.records);
     put(number, kept);
     overflow.push(...rest);
   }

@@ -115,7 +115,7 @@ export function createRepository(
       else saved = stored ?? emptyDraft();
     }),
 
-    /** Runs `command` with { list, get, where, save, delete } and writes its changes as one. */
+    /** Runs `command` with { get, where, save, delete } and writes its changes as one. */
     transact: queued(async (command) => {
       if (!saved) throw refusal('Nothing can be saved until the stored records can be read.');
       const transaction = beginTransaction(saved.workshop);

@@ -1,6 +1,6 @@
 import { COLLECTIONS, mapCollections } from '../rules/records/collections';
 import { totalsOf } from '../rules/trade/segments';
-import { get, list, where } from './lookup';
+import { get, where } from './lookup';
 
 /** What a command works with. It reads its own changes, which are then written as one. */
 export function beginTransaction(workshop) {
@@ -14,21 +14,20 @@ export function beginTransaction(workshop) {
     if (collection === 'projects') projectsToTotal.add(record.id);
   }
 
-  const withChanges = (collection, stored, matches) => [
-    ...stored.filter((record) => !changes[collection].has(COLLECTIONS[collection].keyOf(record))),
-    ...[...changes[collection].values()].filter((record) => record && matches(record)),
-  ];
+  function whereNow(collection, field, value) {
+    const staged = changes[collection];
+    const { keyOf } = COLLECTIONS[collection];
+    const found = where(workshop, collection, field, value).filter(
+      (one) => !staged.has(keyOf(one)),
+    );
+    staged.forEach((record) => record && record[field] === value && found.push(record));
+    return found;
+  }
 
   const records = {
-    list: (collection) => withChanges(collection, list(workshop, collection), () => true),
     get: (collection, key) =>
       changes[collection].has(key) ? changes[collection].get(key) : get(workshop, collection, key),
-    where: (collection, field, value) =>
-      withChanges(
-        collection,
-        where(workshop, collection, field, value),
-        (record) => record[field] === value,
-      ),
+    where: whereNow,
     save: (collection, record) => stage(collection, record, record),
     delete: (collection, record) => stage(collection, record, null),
   };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({
   inFront: { flex: 1 },
-  covered: { flex: 1, contentVisibility: 'hidden' },
+  covered: { flex: 1, visibility: 'hidden' },
 });
 
 const Coverable = ({ children }) => (

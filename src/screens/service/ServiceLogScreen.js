@@ -56,6 +56,7 @@ export function ServiceLogScreen({ navigation }) {
   return (
     <DrawerScreen title="Service Log" addLabel="Add service entry" onAdd={add}>
       <List
+        restartOn={`${type} ${leaksOnly}`}
         data={entries}
         renderRow={renderRow}
         header={isFiltered || entries.length > 0 ? chips : null}

@@ -56,6 +56,7 @@ export function TubeListScreen({ navigation }) {
         collection="tubes"
         records={filterTubes(tubes, { manufacturer, gas })}
         query={query}
+        restartOn={`${manufacturer} ${gas} ${query}`}
         onSearch={setQuery}
         onOpen={(id) => navigation.navigate('TubeDetail', { id })}
         header={hasTubes ? filters : null}

@@ -25,8 +25,8 @@ export function checkFileSize(bytes) {
 }
 
 function* parseJson(fileText) {
-  // trim() also drops a byte-order mark.
-  const text = fileText.trim();
+  // trim() also drops a byte-order mark. It copies the whole text, so only if there is need.
+  const text = /^\s/.test(fileText.charAt(0)) ? fileText.trim() : fileText;
   if (text === '') throw emptyFile();
   yield* checkNesting(text);
   // UTF-16 without a byte-order mark decodes as UTF-8 with NULs between the letters.

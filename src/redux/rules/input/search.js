@@ -1,6 +1,7 @@
 import { fold } from './folding';
 
 const ANY_MARK = /[\t-\r!-/:-@[-`{-~]/;
+const BREAK = /[\t-\r!-/:-@[-`{-~]+ ?/g;
 const PUNCTUATION = /[!-/:-@[-`{-~]+/g;
 // Folding leaves none of these, so one can stand for a decimal mark while punctuation is removed.
 const DECIMAL_MARK = '·';
@@ -11,7 +12,7 @@ const WORDS_AROUND = 2;
 
 const markDecimals = (folded) => folded.replace(/(\d)\.(?=\d)/g, `$1${DECIMAL_MARK}`);
 const joined = (text) => text.replace(PUNCTUATION, '');
-const parted = (text) => text.replace(PUNCTUATION, ' ').replace(/\s+/g, ' ');
+const parted = (text) => text.replace(BREAK, ' ');
 
 /** What a query is matched against. Punctuation may part words or not, so it holds both readings. */
 export function searchTextOf(...fields) {

@@ -3,7 +3,7 @@ import { transformerNumberOf } from '../trade/transformers';
 import { COLLECTIONS, COLLECTION_NAMES, mapCollections } from './collections';
 import { NAME_MAX_CHARACTERS } from './limits';
 import { referenceProblem } from './references';
-import { createRecordChecker } from './schemas';
+import { recordProblem } from './schemas';
 import { refusal } from '../refusal';
 
 const PROBLEM_MAX_CHARACTERS = 200;
@@ -38,7 +38,6 @@ function createSectionChecker() {
  */
 export function* checkRecords(records) {
   const steps = 2 * COLLECTION_NAMES.reduce((sum, name) => sum + records[name].length, 0);
-  const checkers = mapCollections(createRecordChecker);
   const places = mapCollections(() => new Map());
   const find = (name, key) => records[name][places[name].get(key)];
   const sectionProblem = createSectionChecker();
@@ -53,7 +52,7 @@ export function* checkRecords(records) {
 
   let done = 0;
   for (const problemWith of [
-    (name, record, index) => checkers[name](record) || keyProblem(name, record, index),
+    (name, record, index) => recordProblem(name, record) || keyProblem(name, record, index),
     (name, record) =>
       referenceProblem(name, record, find) || (name === 'segments' && sectionProblem(record)),
   ]) {

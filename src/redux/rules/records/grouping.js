@@ -2,12 +2,19 @@ const RECORDS_PER_STEP = 1000;
 
 /** Adds the records to a map from each value of `field` to the records that have it. */
 export function groupBy(records, field, groups = new Map()) {
+  let lastValue;
+  let group;
   for (let i = 0; i < records.length; i++) {
-    const value = records[i][field];
+    const record = records[i];
+    const value = record[field];
     if (value == null) continue;
-    const group = groups.get(value);
-    if (group) group.push(records[i]);
-    else groups.set(value, [records[i]]);
+    // A project's records mostly stand together, which spares most look-ups.
+    if (value !== lastValue) {
+      lastValue = value;
+      group = groups.get(value);
+      if (!group) groups.set(value, (group = []));
+    }
+    group.push(record);
   }
   return groups;
 }

@@ -1,4 +1,5 @@
 import { array, boolean, mixed, number, string } from 'yup';
+import { cachedByIdentity } from '../cache';
 import {
   GASES,
   GAUGE_UNITS,
@@ -27,11 +28,16 @@ const STRICT = { strict: true };
 
 /** `problemWith` returns what is wrong with a value of the right type, or nothing. */
 function field(schema, label, isRequired, problemWith) {
-  return schema.nullable().test((value, { createError }) => {
-    const problem = value == null ? isRequired && `${label} is required` : problemWith(value);
-    // As a function, because yup would read ${…} in a string as a template.
-    return !problem || createError({ message: () => problem });
-  });
+  const problemOf = (value) =>
+    value == null ? isRequired && `${label} is required` : problemWith(value);
+  return schema
+    .nullable()
+    .meta({ problemOf })
+    .test((value, { createError }) => {
+      const problem = problemOf(value);
+      // As a function, because yup would read ${…} in a string as a template.
+      return !problem || createError({ message: () => problem });
+    });
 }
 
 const checkedText = (label, isRequired, problemWith) =>
@@ -113,7 +119,7 @@ const yesOrNo = (label, isRequired = REQUIRED) =>
   field(boolean().typeError(`${label} must be true or false`), label, isRequired, () => false);
 
 const notes = text('notes', !REQUIRED, NOTES_MAX_CHARACTERS);
-const recomputed = mixed().nullable();
+const recomputed = field(mixed(), 'total', !REQUIRED, () => false);
 
 const TRANSFORMER = {
   transformerKv: kilovolts,
@@ -130,7 +136,7 @@ const extraTransformers = field(
   (list) => {
     if (list.length >= TRANSFORMERS_MAX)
       return `a sign has at most ${TRANSFORMERS_MAX} transformers`;
-    const problems = list.map(createRecordChecker('transformer'));
+    const problems = list.map((one) => recordProblem('transformer', one));
     const first = problems.findIndex(Boolean);
     return first >= 0 && `in transformer ${first + 2}, ${problems[first]}`;
   },
@@ -218,33 +224,34 @@ export const SCHEMAS = {
   },
 };
 
-export function fieldProblem(collection, name, value) {
-  try {
-    SCHEMAS[collection][name].validateSync(value, STRICT);
-    return null;
-  } catch (error) {
-    if (error.name !== 'ValidationError') throw error;
-    return error.message;
-  }
+/** A function that says what is wrong with a value. A full validation is slow, so only a suspect gets one. */
+function checkerOf(schema) {
+  const { problemOf } = schema.meta();
+  return (value) => {
+    if ((value == null || schema.isType(value)) && !problemOf(value)) return null;
+    try {
+      schema.validateSync(value, STRICT);
+      return null;
+    } catch (error) {
+      if (error.name !== 'ValidationError') throw error;
+      return error.message;
+    }
+  };
 }
 
-/**
- * A function that says what is wrong with a record, if anything. Most values recur from record
- * to record and yup is slow, so it is asked about each value of a field only once.
- */
-export function createRecordChecker(collection) {
-  const names = Object.keys(SCHEMAS[collection]);
-  const accepted = new Map(names.map((name) => [name, new Set()]));
-  return (record) => {
-    if (typeof record !== 'object' || !record || Array.isArray(record)) return 'it is not a record';
-    const unknown = Object.keys(record).find((name) => !accepted.has(name));
-    if (unknown !== undefined) return `it has a field that this app does not know: ${unknown}`;
-    for (const name of names) {
-      if (accepted.get(name).has(record[name])) continue;
-      const problem = fieldProblem(collection, name, record[name]);
-      if (problem) return problem;
-      accepted.get(name).add(record[name]);
-    }
-    return null;
-  };
+const checkersOf = cachedByIdentity(
+  (schemas) => new Map(Object.entries(schemas).map(([name, schema]) => [name, checkerOf(schema)])),
+);
+
+export const fieldProblem = (collection, name, value) =>
+  checkersOf(SCHEMAS[collection]).get(name)(value);
+
+export function recordProblem(collection, record) {
+  if (typeof record !== 'object' || !record || Array.isArray(record)) return 'it is not a record';
+  const checkers = checkersOf(SCHEMAS[collection]);
+  const unknown = Object.keys(record).find((name) => !checkers.has(name));
+  let problem =
+    unknown === undefined ? null : `it has a field that this app does not know: ${unknown}`;
+  checkers.forEach((check, name) => (problem ??= check(record[name])));
+  return problem;
 }
