@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 // react-native-fs's native half, over a Map from a path to { bytes }. A folder has no bytes.
 
-export const HOME = '/app data';
+const HOME = '/app data';
 export const CACHE = `${HOME}/cache`;
 
 const ANDROID_READ_FILE_BYTES = 1024 * 1024;
@@ -22,7 +22,11 @@ export function createFileSystem(phone) {
 
   const calls = {
     exists: (path) => within(path).length > 0,
-    mkdir: (path, options) => void phone.files.set(path, { options }),
+    mkdir(path, options) {
+      if (phone.isDiskFull && !phone.files.has(path))
+        throw new Error('Directory could not be created');
+      phone.files.set(path, { options });
+    },
     stat: (path) => ({ size: sizeOf(path) }),
     readDir: (folder) =>
       fileAt(folder) &&

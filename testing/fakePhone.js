@@ -53,6 +53,8 @@ const documentPicker = {
   },
   async keepLocalCopy({ files: [{ uri, fileName }] }) {
     const failure = (copyError) => [{ status: 'error', sourceUri: uri, copyError }];
+    // Android throws where nothing catches it, so no answer ever comes.
+    if (phone.isDiskFull && Platform.OS === 'android') return new Promise(() => {});
     if (phone.isDiskFull) return failure('No space left on device');
     if (Platform.OS === 'android' && phone.fileToPick.bytes.length === 0) {
       return failure('No data was copied to the destination file');

@@ -1,10 +1,16 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import { Icon } from './Icon';
 import { Inset } from './layout';
 import { touch } from './theme';
+
+// The library's own choice for Android's New Architecture, which it fails to detect.
+const EDGE_SCROLL = Platform.select({
+  android: { autoScrollInterval: 300, animateScrollTo: true },
+});
 
 const Grip = styled.View`
   width: 56px;
@@ -34,9 +40,11 @@ export function DragList({ data, renderItem, onMove }) {
           scrollableRef={scroller}
           // Left on, the library would wake for every frame, with no drag under way.
           autoScrollEnabled={liftedKey !== null}
+          {...EDGE_SCROLL}
           rowGap={4}
           overDrag="vertical"
           dragActivationDelay={0}
+          dragActivationFailOffset={48}
           enableActiveItemSnap={false}
           activeItemScale={1.03}
           inactiveItemOpacity={0.7}

@@ -44,10 +44,13 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Fill>{children}</Fill>
-      {progress && <Progress {...progress} />}
-      {toast && <Toast toast={toast} onExpire={() => setToast(null)} />}
-      {questions.length > 0 && <Dialog {...questions[0]} onChoose={choose} />}
+      {/* A box of their own, since an absolute position ignores the keyboard's padding. */}
+      <Fill>
+        <Fill>{children}</Fill>
+        {progress && <Progress {...progress} />}
+        {toast && <Toast toast={toast} onExpire={() => setToast(null)} />}
+        {questions.length > 0 && <Dialog {...questions[0]} onChoose={choose} />}
+      </Fill>
     </FeedbackContext>
   );
 }

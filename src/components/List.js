@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
-import { SCROLLS_WITH_KEYBOARD } from './Screen';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { SCROLLS_WITH_KEYBOARD } from './Scroll';
 import { SectionHead } from './Section';
 import { themedStyles } from './themedStyles';
 
@@ -20,6 +20,9 @@ const useStyles = themedStyles(({ colors, radius, space }) => {
 });
 
 const FROM_THE_TOP = { disabled: true };
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 16 };
+// How far past the screen rows are drawn. Most lists are never scrolled, so one at its top draws few.
+const DRAW_DISTANCE = { atTop: 40, scrolled: 400 };
 
 function placeInGroup(data, index) {
   const [hasAbove, hasBelow] = [data[index - 1]?.id, data[index + 1]?.id];
@@ -34,6 +37,7 @@ function placeInGroup(data, index) {
 export function List({ data, renderRow, restartOn, header, footer, empty }) {
   const styles = useStyles();
   const list = useRef(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const startedOn = useRef(restartOn);
   useLayoutEffect(() => {
     if (restartOn !== startedOn.current) list.current.scrollToTop({ animated: false });
@@ -56,6 +60,9 @@ export function List({ data, renderRow, restartOn, header, footer, empty }) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+      overrideProps={A_SCREENFUL_AT_ONCE}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={styles.content}
       {...SCROLLS_WITH_KEYBOARD}

@@ -1,4 +1,4 @@
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, Text } from './Text';
 import { themedStyles } from './themedStyles';
@@ -20,11 +20,6 @@ const useStyles = themedStyles(({ colors, space, contentWidth }) => ({
     borderColor: colors.border,
   },
 }));
-
-export const SCROLLS_WITH_KEYBOARD = {
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: Platform.select({ ios: 'on-drag', default: 'none' }),
-};
 
 export function Screen({ title, isModal, left, right, footer, children }) {
   const styles = useStyles();
@@ -58,5 +53,3 @@ export function Screen({ title, isModal, left, right, footer, children }) {
     </View>
   );
 }
-
-export const Scroll = (props) => <ScrollView {...SCROLLS_WITH_KEYBOARD} {...props} />;

@@ -9,6 +9,13 @@ jest.mock(
 
 installPhone();
 
+// The phone is set to US English, whatever the machine that runs the tests is.
+Intl.DateTimeFormat = class extends Intl.DateTimeFormat {
+  constructor(locale = 'en-US', options) {
+    super(locale, options);
+  }
+};
+
 // The drawer touches this as it loads, and React Native warns the first time.
 jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 void require('react-native').InteractionManager;

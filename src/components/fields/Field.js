@@ -33,7 +33,7 @@ const useStyles = themedStyles((theme) => ({
   opener: { ...controlStyle(theme), flex: 1 },
 }));
 
-export function FieldNote({ text, tone = 'muted', role }) {
+function FieldNote({ text, tone = 'muted', role }) {
   useAnnouncement(role && text);
   return (
     <Text role={role} variant="small" tone={tone} style={useStyles().note}>

@@ -9,8 +9,10 @@ const NO_PLACEHOLDER = {};
 
 function stylesFor(theme) {
   const { fontFamily, fontSize, color } = textStyle(theme);
-  const control = controlStyle(theme);
+  const { marginTop, ...control } = controlStyle(theme);
   return {
+    // The outer view bounds the tap, so that is what reaches behind the label.
+    viewContainer: { marginTop },
     // With the New Architecture, iOS opens the picker only if touches pass through the input.
     inputIOSContainer: { ...control, pointerEvents: 'none' },
     inputAndroidContainer: control,
@@ -28,6 +30,7 @@ function stylesFor(theme) {
 /** For a short, fixed list. `choices` maps each value to its words. */
 export function SelectField({ label, error, hint, choices, value, onChange }) {
   const theme = useTheme();
+  const styles = stylesFor(theme);
   const name = { accessibilityLabel: label };
   // iOS opens the picker from a wrapper; elsewhere the picker itself takes the tap.
   const naming =
@@ -39,7 +42,11 @@ export function SelectField({ label, error, hint, choices, value, onChange }) {
             'aria-valuetext': choices[value],
           },
         }
-      : { pickerProps: name, fixAndroidTouchableBug: true };
+      : {
+          pickerProps: name,
+          fixAndroidTouchableBug: true,
+          touchableWrapperProps: { style: styles.viewContainer },
+        };
   return (
     <Field {...{ label, error, hint }}>
       <PickerSelect
@@ -51,7 +58,7 @@ export function SelectField({ label, error, hint, choices, value, onChange }) {
         onOpen={changedUnderFinger}
         onClose={changedUnderFinger}
         darkTheme={theme.isDark}
-        style={stylesFor(theme)}
+        style={styles}
         {...naming}
       >
         <ValueLine text={choices[value]} icon="down" />

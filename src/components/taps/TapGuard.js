@@ -11,7 +11,7 @@ const touchOf = ({ nativeEvent: { timestamp, pageX, pageY } }) => ({
 export const TapGuard = ({ children }) => (
   <Fill
     onStartShouldSetResponderCapture={(event) => touchBegan(touchOf(event))}
-    // True keeps the touch from native views as well.
+    // True asks Android to keep the rest of the touch from native views. iOS ignores it.
     onResponderGrant={() => true}
     onTouchEndCapture={(event) => touchEnded(touchOf(event))}
   >

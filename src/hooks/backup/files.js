@@ -12,6 +12,7 @@ import { readText, sizeOf, writePieces } from './textFiles';
 export { shareFile } from './shareFile';
 
 const EXPORTS = `${RNFS.CachesDirectoryPath}/exports`;
+const ROOM_TEST = `${RNFS.CachesDirectoryPath}/room-test`;
 const ANDROID_COPIED_NOTHING = 'No data was copied';
 
 const noneIfCancelled = (error) =>
@@ -40,6 +41,8 @@ export async function saveToDevice({ name, url }) {
 async function readPicked({ uri, size }) {
   // The picker may not know the size, so the copy is measured too.
   checkFileSize(size ?? 0);
+  // On Android the picker closes the app if there is no room for a folder. This only rejects.
+  await RNFS.mkdir(ROOM_TEST).then(() => RNFS.unlink(ROOM_TEST));
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.json' }],
     destination: 'cachesDirectory',

@@ -108,7 +108,8 @@ export function useReplace(onReplaced) {
     );
   }
 
-  const explainFor = ({ failed }) => explain(failed, 'The file could not be opened.');
+  const explainFor = ({ failed }) =>
+    explain(failed, 'The file could not be opened. The phone’s storage may be full.');
   return {
     importFile: oneAtATime(() => importFile().catch(explainFor(IMPORT))),
     /** Restores the first of these copies that is sound. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useFeedback } from '../../components/Feedback';
-import { Scroll } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { BAR_TEXT_SCALE, Text } from '../../components/Text';
 import { CheckField } from '../../components/fields/CheckField';
 import { Cell, Group, Page, Spread, Stack } from '../../components/layout';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
-import { Scroll } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { Group, Page } from '../../components/layout';
 import { selectCopies } from '../../redux/selectors/workshop';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Scroll } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { SectionHead } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { RadioField } from '../../components/fields/RadioField';

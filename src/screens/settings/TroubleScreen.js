@@ -1,5 +1,6 @@
 import { EmptyState } from '../../components/EmptyState';
-import { Screen, Scroll } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { Padded } from '../../components/layout';
 
 /** What went wrong, above the ways on. */

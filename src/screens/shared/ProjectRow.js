@@ -7,6 +7,7 @@ import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { formatDay, formatNearDay } from '../../redux/rules/format/dates';
 import { joinParts } from '../../redux/rules/format/text';
+import { sameValue } from '../../redux/rules/records/collections';
 import { STATUSES } from '../../redux/rules/records/vocabulary';
 import { selectRepeatLabel } from '../../redux/selectors/families';
 import { matchedNotes, selectRowSummary } from '../../redux/selectors/projectList';
@@ -24,7 +25,10 @@ export function useOpenProject() {
 /** Given `today`, an active job's date is told from it. Given a `query`, matching notes show. */
 export function ProjectRow({ project, showsStatus, today, query, style, onOpen }) {
   const { id, name, clientLocation, status, installDate } = project;
-  const { headline, warnings, swatches } = useSelector((state) => selectRowSummary(state, project));
+  const { headline, warnings, swatches } = useSelector(
+    (state) => selectRowSummary(state, project),
+    sameValue,
+  );
   const repeatLabel = useSelector((state) => selectRepeatLabel(state, project));
   const isDue = today && status === 'active';
 

@@ -9,7 +9,7 @@ export function DrawerScreen({ title, addLabel, onAdd, children }) {
   const navigation = useNavigation();
   const menu = <IconButton label="Open menu" icon="menu" onPress={() => navigation.openDrawer()} />;
   return (
-    <Screen isTopLevel title={title} left={menu}>
+    <Screen title={title} left={menu}>
       {children}
       {onAdd && <AddButton label={addLabel} onPress={onAdd} />}
     </Screen>

@@ -17,8 +17,6 @@ export const statusAndDateOf = ({ status, installDate }) => ({
 export const isUnchangedSince = ({ after }, { totalLengthFt, sectionCount, ...project }) =>
   Object.keys(project).every((field) => project[field] === after[field]);
 
-export const isDatedAhead = ({ installDate }, today) => installDate != null && installDate > today;
-
 /** The status and date after a move. Installing keeps a date that is there unless `useToday`. */
 export function statusAndDateAfter(project, status, { today, useToday = false }) {
   if (status === project.status) throw refusal(`This project is already ${status}.`);

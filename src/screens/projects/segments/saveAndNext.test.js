@@ -4,6 +4,8 @@ import {
   DeviceEventEmitter,
   KeyboardAvoidingView,
   Platform,
+  ScrollView,
+  TextInput,
 } from 'react-native';
 import { phone } from '../../../../testing/fakePhone';
 import { app } from '../../../../testing/phoneDriver';
@@ -67,6 +69,17 @@ test('a form opened under a raised keyboard stands above it', async () => {
   await app.tap('Add segment');
   expect(ground()).toHaveStyle({ paddingBottom: 300 });
   expect(ground()).toContainElement(app.control('Save and next'));
+});
+
+test('on iOS, a form that the keyboard shrinks scrolls to its focused field', async () => {
+  await app.openArrow();
+  await app.tap('Add segment');
+  const form = screen.UNSAFE_getAllByType(ScrollView).pop();
+  const measureLayout = (content, report) => report(0, 500, 390, 112);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({ measureLayout });
+  form.instance.scrollTo.mockClear();
+  fireEvent(form, 'layout', { persist() {}, nativeEvent: { layout: { height: 400 } } });
+  expect(form.instance.scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 212 }]] : []);
 });
 
 test('a screen reader is told of a field’s error', async () => {

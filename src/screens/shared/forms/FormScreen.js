@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../components/Feedback';
-import { Screen, Scroll } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
+import { Scroll } from '../../../components/Scroll';
 import { BAR_TEXT_SCALE } from '../../../components/Text';
 import { Page } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
