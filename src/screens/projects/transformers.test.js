@@ -131,6 +131,21 @@ test('the shop’s last maximum is offered, and fills in only when tapped', asyn
   expect(app.field('Maximum footage')).toHaveDisplayValue('42');
 });
 
+test.each([
+  [`26' 6"`, 26.5, '= 26.5 ft'],
+  ['26½', 26.5, 'ft'],
+  ['25 1/2', 25.5, 'ft'],
+  ['300 in', 25, '= 25 ft'],
+  ['8 m', 26.2467, '= 26.25 ft'],
+])('a maximum typed as %s is %d ft', async (typed, feet, beside) => {
+  await app.openArrow();
+  await app.tap('Edit');
+  await app.type('Maximum footage', typed);
+  await app.see(beside);
+  await app.tap('Save');
+  expect((await app.stored()).projects[0].transformerMaxFt).toBeCloseTo(feet, 4);
+});
+
 test('a mismatch shows while linking, and then in the power card', async () => {
   await app.launch(SHOWROOM);
   await app.tapEach('Motel blade (repeat)', 'Link hardware', 'Hardware', 'Thin cable');

@@ -1,9 +1,9 @@
 import { isInstant } from '../format/dates';
 import { formatNumber } from '../format/numbers';
 import { capitalise } from '../format/text';
-import { canConvert, convert, measureOf } from '../format/units';
+import { canConvert, convert, formatFeet, measureOf } from '../format/units';
 import { refusal } from '../refusal';
-import { parseNumber } from './typedNumber';
+import { parseNumber, unitTypedIn } from './typedNumber';
 import { unitSpelledBy } from './unitSpellings';
 import { voltsForKilovolts } from './warnings';
 
@@ -62,6 +62,10 @@ export const convertingCodec = (storedUnit, unitOf = () => storedUnit) => ({
     return value !== null && value === parse(this.show(stored, inputs)) ? stored : value;
   },
 });
+
+/** What stands beside a length that is typed in any unit but feet. */
+export const feetBeside = (text, fieldUnit, lengthFt) =>
+  lengthFt && (unitTypedIn(text) || fieldUnit) !== 'ft' && `= ${formatFeet(lengthFt)}`;
 
 /** What a number's text becomes when the unit beside it changes. `saved` is { value, unit }. */
 export function textAfterUnitChange(text, saved, ...change) {

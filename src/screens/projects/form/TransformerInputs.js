@@ -6,6 +6,7 @@ import { Column, Columns, Group, Stack, Wrap } from '../../../components/layout'
 import { useInput } from '../../../hooks/useRecordForm';
 import { formatNumber } from '../../../redux/rules/format/numbers';
 import { formatFeet } from '../../../redux/rules/format/units';
+import { feetBeside } from '../../../redux/rules/input/codecs';
 import { currentWarning, kilovoltWarning } from '../../../redux/rules/input/warnings';
 import { isUncheckedAfter } from '../../../redux/rules/trade/maximum';
 import { circuitOf } from '../../../redux/rules/trade/power';
@@ -99,7 +100,7 @@ export function TransformerInputs({ form, index, count, ratings, focus, segments
           {...figure('transformerMaxFt')}
           label="Maximum footage"
           keyboard="figures"
-          unit="ft"
+          unit={feetBeside(inputs.transformerMaxFt, 'ft', transformerMaxFt) || 'ft'}
           warning={isUnchecked ? RECHECK : footage.isOver && `Over footage, ${footage.figures}`}
           hint={
             transformerMaxFt && segments.length > 0

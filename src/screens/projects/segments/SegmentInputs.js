@@ -5,8 +5,7 @@ import { Cell, Group } from '../../../components/layout';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useInput, useLiveFields } from '../../../hooks/useRecordForm';
 import { counted } from '../../../redux/rules/format/text';
-import { formatFeet } from '../../../redux/rules/format/units';
-import { unitTypedIn } from '../../../redux/rules/input/typedNumber';
+import { feetBeside } from '../../../redux/rules/input/codecs';
 import { LENGTH_UNITS } from '../../../redux/rules/records/vocabulary';
 import { mismatchesOf } from '../../../redux/rules/trade/hardwareMatch';
 import { circuitOf } from '../../../redux/rules/trade/power';
@@ -61,7 +60,7 @@ export function LengthInput({ form }) {
       name="lengthFt"
       label="Length"
       keyboard="figures"
-      unit={lengthFt && (unitTypedIn(text) || unit) !== 'ft' && `= ${formatFeet(lengthFt)}`}
+      unit={feetBeside(text, unit, lengthFt)}
       after={
         <Input
           name="unit"
