@@ -1,5 +1,5 @@
 // Installs the package outside the checkout, from its tarball and from a git URL of the last commit,
-// and opens what each installed command serves.
+// and uses what each installed command serves.
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
@@ -23,8 +23,14 @@ async function check(name, source) {
   try {
     const page = await browser.newPage();
     await page.goto(url);
-    await page.getByRole('button', { name: 'Create project' }).waitFor();
-    console.log(`Installed from ${name}: the app opens at ${url}`);
+    await page.getByRole('button', { name: 'Create project' }).click();
+    await page.getByLabel('Name', { exact: true }).fill('Motel blade');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Build sheet' }).click();
+    await page.waitForURL('**/project/sheet?*');
+    await page.reload();
+    await page.getByRole('heading', { name: 'Motel blade', level: 2 }).waitFor();
+    console.log(`Installed from ${name}: the app saves a project and reloads on its page`);
   } finally {
     server.kill();
     await once(server, 'exit');
