@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 export const MAX_TEXT_SCALE = 2;
-/** For bars and tabs, whose text has nowhere to wrap. */
+/** For bars, tabs and a browser's date input, whose text has nowhere to wrap. */
 export const BAR_TEXT_SCALE = 1.25;
 
 // Text is most of every list row, so each of its few styles is built once.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
-import { textStyle } from '../Text';
+import { BAR_TEXT_SCALE, textStyle } from '../Text';
 import { Row } from '../layout';
 import { ClearButton, Field, controlStyle } from './Field';
 
@@ -25,7 +25,7 @@ export function DateField({
 }) {
   const { mode, toWallClock, fromWallClock } = kind;
   const theme = useTheme();
-  const { fontFamily, fontSize, color } = textStyle(theme);
+  const { fontFamily, fontSize, color } = textStyle(theme, 'body', 'text', BAR_TEXT_SCALE);
   // The input keeps its own text while it is typed in; clearing it starts a new one.
   const [timesCleared, setTimesCleared] = useState(0);
 
