@@ -22,6 +22,6 @@ const UNITS = new Map(
 
 /** The unit that a word spells, in any case. A word that spells none stands for itself. */
 export function unitSpelledBy(word) {
-  const plain = (word ?? '').toLowerCase().replace(/\s/g, '');
+  const plain = (word ?? '').toLowerCase().replace(/[\s.]/g, '');
   return UNITS.get(plain) ?? plain;
 }

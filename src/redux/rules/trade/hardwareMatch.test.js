@@ -26,6 +26,7 @@ test.each([
     ['9 kV / 60 mA, not this project’s 9 kV / 30 mA or 12 kV / 60 mA'],
   ],
   [ONE, [item('gto_cable', 5, 'kV')], ['5 kV, below this project’s 9 kV']],
+  [ONE, [item('gto_cable', 5, 'KV.')], ['5 KV., below this project’s 9 kV']],
   [ONE, [item('gto_cable', 9, 'kV'), item('electrode', 13, 'mm')], []],
   [TWO, [item('electrode', 30, 'mA')], ['30 mA, below transformer 2’s 60 mA']],
   [TWO, [item('electrode', 30, 'mA'), item('electrode', 60, 'mA')], []],
