@@ -77,7 +77,7 @@ export function useReplace(onReplaced) {
       message: describeReplacement(selectLists(store.getState()), backup),
     });
     if (!isWanted || !(await copyFirst(reason))) return;
-    if (await withProgress('Replacing the records…', () => run(replaceWorkshop(backup)))) {
+    if (await withProgress('Replacing the records…', () => run(replaceWorkshop(backup, reason)))) {
       onReplaced?.();
       toast(done);
     }

@@ -55,5 +55,8 @@ export const prepareImport = (text, report) =>
     return { ...backup, draft: await repository.draftReplacement(backup.records) };
   });
 
-export const replaceWorkshop = ({ draft }) =>
-  storageFirst('replace the records', ({ repository }) => repository.replaceAll(draft));
+/** An imported file is an export of its records, and a restored copy is not. */
+export const replaceWorkshop = ({ draft }, reason) =>
+  storageFirst('replace the records', ({ repository }) =>
+    repository.replaceAll(draft, reason === 'restore'),
+  );

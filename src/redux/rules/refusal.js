@@ -10,12 +10,16 @@ export function throwStorageFailure(cause) {
   throw Object.assign(new Error(`Storage failed: ${cause}`), { name: 'StorageFailure', cause });
 }
 
+// A browser's quota error has no message.
+export const isDiskFull = (error) => /full|space|quota|^$/i.test(error.message);
+
+function causeOf(error) {
+  if (error?.name !== 'StorageFailure') return 'This is a fault in the app.';
+  return `The phone’s storage ${isDiskFull(error.cause) ? 'may be full' : 'failed. Try again'}.`;
+}
+
 /** What to tell the user when an action, such as "save the project", ends in an error. */
 export function failureMessage(action, error) {
   if (isRefusal(error)) return `Could not ${action}. ${error.message}`;
-  const cause =
-    error?.name === 'StorageFailure'
-      ? 'The phone’s storage may be full.'
-      : 'This is a fault in the app.';
-  return `Could not ${action}, so nothing was changed. ${cause}`;
+  return `Could not ${action}, so nothing was changed. ${causeOf(error)}`;
 }

@@ -1,7 +1,7 @@
 import { COLLECTIONS, mapCollections } from '../rules/records/collections';
 import { RECORDS_MAX_BYTES } from '../rules/records/limits';
 import { FORMAT_VERSION, upgradeRecords } from '../rules/records/upgrade';
-import { refusal, throwStorageFailure } from '../rules/refusal';
+import { isDiskFull, refusal, throwStorageFailure } from '../rules/refusal';
 import {
   FORMAT_KEY,
   PHONE_KEY,
@@ -20,9 +20,6 @@ import { beginTransaction } from './transaction';
 
 // Older Android allows 999 keys in a call.
 const KEYS_PER_WRITE = 898;
-
-// A browser's quota error has no message.
-const isDiskFull = (error) => /full|space|quota|^$/i.test(error.message);
 
 /** The one way to the stored records. Calls take turns, and each changes everything or nothing. */
 export function createRepository(
@@ -43,11 +40,18 @@ export function createRepository(
     }
   }
 
-  async function write({ unwritten, ...draft }, put = store) {
+  /** `isUnexported` starts the wait for the export reminder, unless it has started. */
+  async function write({ unwritten, ...draft }, { put = store, isUnexported = true } = {}) {
     // From the clock, so that a new database does not repeat the revisions of a lost one.
     const next = { ...draft, revision: Math.max((saved?.revision ?? 0) + 1, clock().getTime()) };
-    await put({ ...unwritten, [FORMAT_KEY]: formatText(next) }).catch(throwStorageFailure);
-    saved = next;
+    const entries = { ...unwritten, [FORMAT_KEY]: formatText(next) };
+    const notes = { ...phoneNotes };
+    if (isUnexported && !notes.unexportedSince) {
+      notes.unexportedSince = clock().toISOString();
+      entries[PHONE_KEY] = JSON.stringify(notes);
+    }
+    await put(entries).catch(throwStorageFailure);
+    [saved, phoneNotes] = [next, notes];
   }
 
   async function commit(changes) {
@@ -57,13 +61,7 @@ export function createRepository(
         'The workshop would pass 64 MiB, the most that a backup can restore. Export a backup, then delete old records.',
       );
     }
-    const notes = { ...phoneNotes };
-    if (!notes.unexportedSince) {
-      notes.unexportedSince = clock().toISOString();
-      draft.unwritten[PHONE_KEY] = JSON.stringify(notes);
-    }
     await write(draft);
-    phoneNotes = notes;
   }
 
   /** If the copy or the write fails, the upgraded pages go with the next save. */
@@ -85,7 +83,8 @@ export function createRepository(
     return { ...Object.fromEntries(keys.map((key) => [key, '[]'])), ...entries };
   }
 
-  const storeInstead = async (entries) => store(await overOldPages(entries));
+  // It drops no copy to make room, since that could be the one being restored.
+  const storeInstead = async (entries) => database.storage.setMany(await overOldPages(entries));
 
   /** A database whose remains cannot be kept as a file is left as it is, and set aside. */
   async function storeOverDamage(entries) {
@@ -145,7 +144,9 @@ export function createRepository(
       return draft;
     },
 
-    replaceAll: queued((draft) => write(draft, saved ? storeInstead : storeOverDamage)),
+    replaceAll: queued((draft, isUnexported) =>
+      write(draft, { put: saved ? storeInstead : storeOverDamage, isUnexported }),
+    ),
 
     /** The copies go first, since an empty database beside one is not a fresh install. */
     clear: queued(async () => {

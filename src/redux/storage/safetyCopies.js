@@ -26,6 +26,7 @@ export function createSafetyCopies({ folder, clock, report }) {
   const queued = createQueue();
   let isCancelled = false;
   let flaw = null;
+  let checkedDay = null;
 
   async function list() {
     const copies = copiesAmong(await folder.list());
@@ -61,18 +62,19 @@ export function createSafetyCopies({ folder, clock, report }) {
     }
   }
 
-  /** Puts the day's first copy through the import's checks, and prunes once one has passed. */
-  async function checkAndPrune(workshop) {
-    const copies = await list();
-    const [newest] = copies;
-    if (!copies.some(({ day, isChecked }) => isChecked && day === newest.day)) {
-      flaw = await flawIn(workshop, stopIfCancelled);
-      report({ flaw });
-      if (flaw) return;
-      await folder.move(newest.name, copyName({ ...newest, isChecked: true }));
-    }
-    for (const { name } of copiesToDrop(copies, localDay(clock()))) await folder.remove(name);
-    await list();
+  /** Runs the import's checks on the first copy of each day, and of each launch, which reads anew. */
+  async function checkNewest(workshop) {
+    const [newest] = await list();
+    if (newest.isChecked || newest.day === checkedDay) return;
+    flaw = await flawIn(workshop, stopIfCancelled);
+    report({ flaw });
+    if (flaw) return;
+    await folder.move(newest.name, copyName({ ...newest, isChecked: true }));
+    checkedDay = newest.day;
+  }
+
+  async function prune() {
+    for (const { name } of copiesToDrop(await list(), localDay(clock()))) await folder.remove(name);
   }
 
   async function take({ workshop, revision, version }, reason) {
@@ -82,7 +84,10 @@ export function createSafetyCopies({ folder, clock, report }) {
       await write(pieces, { reason, revision, counts: countsOf(workshop) });
     }
     // A launch waits for an upgrade, and the copy that follows it is checked instead.
-    if (reason !== 'upgrade') await checkAndPrune(workshop);
+    if (reason !== 'upgrade') await checkNewest(workshop);
+    // Not before a restore, which may fail, or prove to be of the wrong copy.
+    if (reason === 'change' && !flaw) await prune();
+    await list();
   }
 
   const removeAll = queued(async () => {
@@ -91,7 +96,7 @@ export function createSafetyCopies({ folder, clock, report }) {
     // Oldest first, so that what a failure leaves is the best copy.
     const doomed = [...copiesAmong(files), ...files.filter(({ name }) => name === UNFINISHED)];
     for (const { name } of doomed.reverse()) await folder.remove(name);
-    flaw = null;
+    flaw = checkedDay = null;
     report({ list: [], flaw, hasFailed: false });
   });
 

@@ -29,7 +29,7 @@ export function RecoveryScreen({ problem }) {
       {latest && (
         <>
           <Text variant="label" centred>
-            The latest safety copy is from {formatInstant(latest.takenAt)}.
+            {`The latest safety copy is from\n${formatInstant(latest.takenAt)}`}
           </Text>
           <Button kind="primary" label="Restore latest copy" onPress={() => restore(copies)} />
         </>

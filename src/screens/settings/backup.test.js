@@ -3,7 +3,7 @@ import documents from '../../../testing/fixtures/format-1/documents.json';
 import sample from '../../../testing/fixtures/sample-backup.json';
 import { phone } from '../../../testing/fakePhone';
 import { app } from '../../../testing/phoneDriver';
-import { aProject, backupOf, recordsOf } from '../../../testing/records';
+import { aProject, anEntry, backupOf, recordsOf } from '../../../testing/records';
 
 const undated = ({ schemaVersion, exportedAt, ...contents }) => contents;
 
@@ -32,6 +32,7 @@ test.each(
     [/not UTF-8/, Buffer.from(`\ufeff${changed()}`, 'utf16le')],
     [/not a Neon Sign Workshop backup/, Buffer.from('ffd8ffe000104a464946', 'hex')],
     [/not a Neon Sign Workshop backup/, Buffer.from('%PDF-1.7\n%âãÏÓ\n1 0 obj', 'latin1')],
+    [/not a Neon Sign Workshop backup/, '{\\rtf1\\ansi Quote}'],
     [/nested more than 16 levels/, `{"a":"\\\\","b":${'['.repeat(16)}`],
     [/cut off/, `{"a":"\\"${'['.repeat(16)}"`],
     [/over 64 MiB/, '{}', { reportedSize: null, realSize: 2 ** 26 + 1 }],
@@ -128,11 +129,12 @@ test('Delete all data leaves no record, export or search behind', async () => {
 
 test('the question shows how old the file is, what is newer, and any change of units', async () => {
   const projects = [aProject('Arrow'), aProject('Dart', { updatedAt: '2027-01-05T12:00:00.000Z' })];
-  await app.launch(recordsOf({ projects }));
+  const serviceEntries = [anEntry('old'), anEntry('new', { createdAt: projects[1].updatedAt })];
+  await app.launch(recordsOf({ projects, serviceEntries }));
   await app.tapEach('Open menu', 'Settings', 'mbar');
   await app.importFile(JSON.stringify(sample));
   await app.see(
-    /^“backup” was made on Jan 4, 2027, 11:20\sAM\.\s+1 project here was changed after/,
+    /^“backup” was made on Jan 4, 2027, 11:20\sAM\.\s+1 project here was changed after that\. Added since: 1 service entry\./,
   );
   await app.see(/The pressure unit changes from mbar to torr\.$/);
 });
@@ -155,7 +157,7 @@ test.each(['Export backup', 'Save to device'])(
 test('a change that no export holds is mentioned after 30 days, and can be put off', async () => {
   const isRemindedAfter = async (days) => {
     await app.wait(days * 86_400_000);
-    return app.texts(/are in no export/).length > 0;
+    return app.texts(/^No export for/).length > 0;
   };
   await app.openArrow();
   await app.tapEach('Archive', 'Back');

@@ -16,9 +16,9 @@ const INSTANT_FIELDS = ['createdAt', 'updatedAt', 'performedAt'];
 
 export const emptyFile = () => refusal('This file is empty.');
 
-/** For a file that is not UTF-8 JSON. Only one that opens with a brace is worth saving again. */
+/** For a file that is not UTF-8 JSON. Only one that opens as a backup does is worth saving again. */
 export const notUtf8Json = (start) =>
-  refusal(/^[\s\0\ufffd]*\{/.test(start.slice(0, 100)) ? NOT_UTF8 : NOT_A_BACKUP);
+  refusal(/^[\s\0\ufffd]*\{[\s\0]*"/.test(start.slice(0, 100)) ? NOT_UTF8 : NOT_A_BACKUP);
 
 export function checkFileSize(bytes) {
   if (bytes > BACKUP_MAX_BYTES) throw refusal('This file is over 64 MiB, the limit for a backup.');
@@ -30,7 +30,7 @@ function* parseJson(fileText) {
   if (text === '') throw emptyFile();
   yield* checkNesting(text);
   // UTF-16 without a byte-order mark decodes as UTF-8 with NULs between the letters.
-  if (text[0] !== '{' || text[1] === '\0') throw notUtf8Json(text);
+  if (!/^\{\s*("|$)/.test(text)) throw notUtf8Json(text);
   try {
     return JSON.parse(text);
   } catch {

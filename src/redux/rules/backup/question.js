@@ -1,5 +1,5 @@
 import { formatInstant } from '../format/dates';
-import { counted } from '../format/text';
+import { counted, countedParts, listed } from '../format/text';
 import { DEFAULT_SETTINGS, describeCounts, mapCollections } from '../records/collections';
 import { LENGTH_UNITS, PRESSURE_UNITS } from '../records/vocabulary';
 
@@ -14,10 +14,16 @@ export const describeLists = (lists) =>
     ? describeCounts(mapCollections((name) => lists[name].length))
     : 'records that could not be read';
 
-function newerWork({ projects }, exportedAt) {
-  const count = projects.filter(({ updatedAt }) => updatedAt > exportedAt).length;
-  if (count === 0) return 'No project here was changed after that.';
-  return `${counted(count, 'project')} here ${count === 1 ? 'was' : 'were'} changed after that.`;
+function newerWork({ projects, serviceEntries, tubes }, exportedAt) {
+  const countAfter = (records, field) => records.filter((one) => one[field] > exportedAt).length;
+  const changed = countAfter(projects, 'updatedAt');
+  const added = countedParts({
+    'service entry': countAfter(serviceEntries, 'createdAt'),
+    tube: countAfter(tubes, 'createdAt'),
+  });
+  const subject = changed === 0 ? 'No project' : counted(changed, 'project');
+  const alsoAdded = added.length > 0 ? ` Added since: ${listed(added)}.` : '';
+  return `${subject} here ${changed > 1 ? 'were' : 'was'} changed after that.${alsoAdded}`;
 }
 
 function unitChanges(current, incoming) {

@@ -17,7 +17,7 @@ export function ExportReminder({ today }) {
     <Row>
       <Fill>
         <Text variant="small" tone="muted">
-          Changes over 30 days old are in no export.
+          No export for over 30 days
         </Text>
       </Fill>
       <LinkButton label="Export" onPress={share} />

@@ -50,6 +50,16 @@ test('Cancel during a slow write that fails then asks', async () => {
   expect(globalThis.takeLogged()).toHaveLength(1);
 });
 
+test('storage that fails with room to spare is not called full', async () => {
+  await app.openArrow();
+  phone.storage.failWhen = () => {
+    throw new Error('disk I/O error');
+  };
+  await app.tap('Archive');
+  await app.see(/^Could not change the status, .* storage failed\. Try again\.$/);
+  expect(globalThis.takeLogged()).toEqual([expect.stringContaining('disk I/O error')]);
+});
+
 test('a bug is logged, and is not blamed on storage', async () => {
   await renameArrow();
   jest.spyOn(Date.prototype, 'getFullYear').mockImplementationOnce(() => null.year);
