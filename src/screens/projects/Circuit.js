@@ -6,6 +6,8 @@ import { Row, Spread, Wrap } from '../../components/layout';
 import { stripOf } from '../../redux/rules/trade/power';
 import { formatRating } from '../../redux/rules/trade/transformers';
 
+export const Warning = (props) => <Text variant="label" tone="warning" {...props} />;
+
 /** A transformer's rating, footage, strip and chips. Its children stand beside the chips. */
 export function Circuit({ circuit, isNumbered, isInDoubt, children }) {
   const { number, transformer, footage, warnings } = circuit;

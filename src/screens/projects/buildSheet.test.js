@@ -41,7 +41,8 @@ Hardware: 4 electrode pairs
 
 test('Share sends what the sheet shows, with the notes only when they are ticked', async () => {
   const notes = 'Pattern on roll 22. Block-out on the returns.';
-  await app.launch(SHOWROOM);
+  const [first, ...others] = SHOWROOM.segments;
+  await app.launch({ ...SHOWROOM, segments: [{ ...first, notes: 'Door 4471' }, ...others] });
   await app.tapEach(ROSA, 'Build sheet', 'Share');
   const wordsOf = (text) =>
     text
@@ -52,6 +53,8 @@ test('Share sends what the sheet shows, with the notes only when they are ticked
   await app.tapEach('Include notes', 'Share');
   expect(phone.shared).toEqual([
     { message: SHEET },
-    { message: SHEET.replace('2027', `2027\n  ${notes}`) },
+    {
+      message: SHEET.replace('2027', `2027\n  ${notes}`).replace('12 mm', '12 mm\n      Door 4471'),
+    },
   ]);
 });

@@ -116,7 +116,9 @@ test('a summed maximum gets no all-clear, before or after the second transformer
     },
   );
   await app.see(/^This sign links 2 transformers but records 1/);
-  await app.tapEach('Add transformer', 'Save');
+  await app.tap('Add segment');
+  await app.see(/^This sign links 2 transformers but records 1/);
+  await app.tapEach('Cancel', 'Add transformer', 'Save');
   await app.see('33 of 68 ft');
   expect(app.texts(/^(This sign links|Recheck)/)).toEqual(['Recheck the maximum footage']);
   await app.tap('Still right');
@@ -173,6 +175,19 @@ test.each([
   await app.openArrow({ transformerKv: 9, transformerMa: 30 });
   await app.tapEach('Mark installed', 'Edit', '12 kV / 30 mA', 'Save', choice);
   expect(await app.stored()).toMatchObject({ projects: [{ transformerKv: 12 }], serviceEntries });
+});
+
+test('so does a new transformer in place of the old', async () => {
+  await app.openArrow({ transformerKv: 9, transformerMa: 30 });
+  await app.tapEach('Mark installed', 'Edit', 'Add transformer');
+  await app.inGroup('Transformer 2', () => app.tap('12 kV / 30 mA'));
+  await app.tapEach('Remove transformer', 'Save', 'Replaced on site');
+  expect((await app.stored()).serviceEntries).toMatchObject([
+    {
+      notes:
+        'Replaced on site. Transformer removed: 9 kV / 30 mA. Transformer added: 12 kV / 30 mA.',
+    },
+  ]);
 });
 
 test('a measured current stands under the transformer of its segment', async () => {

@@ -20,6 +20,8 @@ export const measureOf = (unit) => UNITS.get(unit)?.[0];
 
 export const canConvert = (from, to) => UNITS.has(from) && measureOf(from) === measureOf(to);
 
+export const unitsLike = (unit) => [...UNITS.keys()].filter((other) => canConvert(unit, other));
+
 export const convert = (value, from, to) =>
   from === to ? value : denoise((value * UNITS.get(from)[1]) / UNITS.get(to)[1]);
 

@@ -1,7 +1,7 @@
 import { isInstant } from '../format/dates';
 import { formatNumber } from '../format/numbers';
 import { capitalise } from '../format/text';
-import { canConvert, convert, formatFeet, measureOf } from '../format/units';
+import { canConvert, convert, formatFeet, measureOf, unitsLike } from '../format/units';
 import { refusal } from '../refusal';
 import { parseNumber, unitTypedIn } from './typedNumber';
 import { unitSpelledBy } from './unitSpellings';
@@ -70,9 +70,11 @@ export const feetBeside = (text, fieldUnit, lengthFt) =>
 /** What a number's text becomes when the unit beside it changes. `saved` is { value, unit }. */
 export function textAfterUnitChange(text, saved, ...change) {
   const [savedUnit, from, to] = [saved.unit, ...change].map(unitSpelledBy);
-  const standsAsSaved =
+  // On its way from kV to V, a picker may pass through mA, which leaves the text as it was.
+  const shownIn = canConvert(savedUnit, from) ? [from] : unitsLike(savedUnit);
+  const converts =
     ['length', 'voltage'].includes(measureOf(savedUnit)) &&
-    canConvert(savedUnit, from) &&
-    text.trim() === showIn(saved.value, savedUnit, from);
-  return standsAsSaved && canConvert(from, to) ? showIn(saved.value, savedUnit, to) : text;
+    canConvert(savedUnit, to) &&
+    shownIn.some((unit) => text.trim() === showIn(saved.value, savedUnit, unit));
+  return converts ? showIn(saved.value, savedUnit, to) : text;
 }

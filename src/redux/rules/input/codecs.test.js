@@ -79,6 +79,9 @@ test.each([
   ['8', { value: 8, unit: 'ft' }, 'ft', 'm', '2.438'],
   ['9', { value: 8, unit: 'ft' }, 'ft', 'in', '9'],
   ['7500', { value: 7500, unit: 'V' }, 'V', 'mA', '7500'],
+  ['9', { value: 9, unit: 'kV' }, 'mA', 'V', '9000'],
+  ['12', { value: 12000, unit: 'V' }, 'mA', 'V', '12000'],
+  ['30', { value: 9, unit: 'kV' }, 'mA', 'V', '30'],
   ['2', { value: 2, unit: 'torr' }, 'torr', 'micron', '2'],
 ])('%j, saved as %j, from %s to %s is %j', (text, saved, from, to, result) => {
   expect(textAfterUnitChange(text, saved, from, to)).toBe(result);

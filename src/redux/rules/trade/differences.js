@@ -2,67 +2,57 @@ import { capitalise, counted, listed, quoted } from '../format/text';
 import { sameValue } from '../records/collections';
 import { groupBy } from '../records/grouping';
 import { amountChange, change, hardwareChange, notesChange, tubeChange } from './changes';
+import { REMOVED, pairTransformers, pairUp, renumbered } from './pairing';
 import { lengthOf } from './segments';
-import { formatRating, transformerName, transformerNumberOf, transformersOf } from './transformers';
+import { formatRating, transformerName, transformerNumberOf } from './transformers';
 
 const MOST_NAMED = 3;
 
 const line = (label, how) => how && `${label}: ${how}`;
 
-function transformerDifferences(source, repeat) {
-  const [before, after] = [transformersOf(source), transformersOf(repeat)];
-  const count = Math.max(before.length, after.length);
-  return Array.from({ length: count }).flatMap((unused, i) => {
-    const [was, is, name] = [before[i], after[i], transformerName(i + 1)];
-    if (!was || !is) {
-      return line(`${name} ${is ? 'added' : 'removed'}`, formatRating(is ?? was) || 'no rating');
-    }
+function transformerDifferences({ pairs, added, removed }) {
+  const isOnly = pairs.length + added.length + removed.length === 1;
+  const whole = (verb) => (one) =>
+    line(`${transformerName(one.number)} ${verb}`, formatRating(one) || 'no rating');
+  const changed = pairs.flatMap(({ was, is }) => {
+    const name = transformerName(is.number);
     const figure = (label, field, unit) =>
       line(
-        count > 1 ? `${name} ${label}` : capitalise(label),
+        isOnly ? capitalise(label) : `${name} ${label}`,
         amountChange(was[field], is[field], unit),
       );
     return [
-      line(count > 1 ? name : 'Transformer', change(formatRating(was), formatRating(is))),
+      line(isOnly ? 'Transformer' : name, change(formatRating(was), formatRating(is))),
       figure('maximum footage', 'transformerMaxFt', 'ft'),
       figure('load', 'estimatedLoadMa', 'mA'),
     ];
   });
+  return [...removed.map(whole('removed')), ...changed, ...added.map(whole('added'))];
 }
+
+const feedChange = (was, is) => (was === REMOVED ? `now ${is}` : change(was, is));
 
 // Each field's name in words, and how it changed from one segment to another.
 const SEGMENT_FIELDS = {
   label: ['label', (was, is) => change(quoted(was.label), quoted(is.label))],
   lengthFt: ['length', (was, is) => amountChange(was.lengthFt, is.lengthFt, 'ft')],
   sectionNumber: ['section', (was, is) => change(was.sectionNumber, is.sectionNumber)],
-  transformerNumber: ['transformer', (was, is) => change(...[was, is].map(transformerNumberOf))],
+  transformerNumber: [
+    'transformer',
+    (was, is) => feedChange(...[was, is].map(transformerNumberOf)),
+  ],
   tubeId: ['tube', (was, is, { pressureUnit }) => tubeChange(was.tube, is.tube, pressureUnit)],
   hardwareId: ['hardware', (was, is) => hardwareChange(was.hardware, is.hardware)],
   notes: ['notes', (was, is) => notesChange(was.notes, is.notes)],
 };
 
-// A copied segment keeps no link to its original, so pairs are found by likeness, closest first.
-const LIKENESSES = [
+// Closest first.
+const SEGMENT_LIKENESSES = [
   Object.keys(SEGMENT_FIELDS),
   ['label', 'sectionNumber'],
   ['label'],
   ['lengthFt', 'tubeId', 'sectionNumber'],
 ];
-
-/** Maps each of the repeat's segments to the source's segment that it came from, if any. */
-function pairSegments(sourceSegments, repeatSegments) {
-  const originals = new Map();
-  const unpaired = [...sourceSegments];
-  for (const fields of LIKENESSES) {
-    for (const segment of repeatSegments.filter((candidate) => !originals.has(candidate))) {
-      const index = unpaired.findIndex((other) =>
-        fields.every((field) => sameValue(segment[field], other[field])),
-      );
-      if (index >= 0) originals.set(segment, unpaired.splice(index, 1)[0]);
-    }
-  }
-  return { originals, removed: unpaired };
-}
 
 const labelsOf = (segments) =>
   listed(
@@ -98,11 +88,7 @@ function fieldDifferences(field, pairs, settings) {
 }
 
 function segmentDifferences(sourceSegments, repeatSegments, settings) {
-  const { originals, removed } = pairSegments(sourceSegments, repeatSegments);
-  const added = repeatSegments.filter((segment) => !originals.has(segment));
-  const pairs = repeatSegments
-    .map((is) => ({ was: originals.get(is), is }))
-    .filter(({ was }) => was);
+  const { pairs, added, removed } = pairUp(sourceSegments, repeatSegments, SEGMENT_LIKENESSES);
   return [
     ...Object.keys(SEGMENT_FIELDS).flatMap((field) => fieldDifferences(field, pairs, settings)),
     line(`${nounFor(added)} added`, labelsOf(added)),
@@ -128,10 +114,12 @@ function hardwareDifferences(sourceLinks, repeatLinks) {
 }
 
 /** One line for each way in which a repeat's build now differs from its source's. */
-export const differencesBetween = (source, repeat, settings) =>
-  [
+export function differencesBetween(source, repeat, settings) {
+  const transformers = pairTransformers(source.project, repeat.project);
+  return [
     line('Notes', notesChange(source.project.notes, repeat.project.notes)),
-    ...transformerDifferences(source.project, repeat.project),
-    ...segmentDifferences(source.segments, repeat.segments, settings),
+    ...transformerDifferences(transformers),
+    ...segmentDifferences(renumbered(source.segments, transformers), repeat.segments, settings),
     ...hardwareDifferences(source.links, repeat.links),
   ].filter(Boolean);
+}

@@ -70,3 +70,15 @@ test('with several transformers, each is named', () => {
     'Segments “C” and “D”: transformer 1 to 2',
   ]);
 });
+
+test('after a removal, a transformer is known by its figures and not its number', () => {
+  const second = { transformerKv: 12, transformerMa: 30, transformerMaxFt: 42 };
+  const withTwo = {
+    ...source,
+    project: { ...project, extraTransformers: [second] },
+    ...eachWith(({ position }) => position > 1 && { transformerNumber: 2 }),
+  };
+  expect(
+    differencesBetween(withTwo, { ...source, project: { ...project, ...second } }, {}),
+  ).toEqual(['Transformer 1 removed: 9 kV / 30 mA', 'Segments “A” and “B”: transformer now 1']);
+});

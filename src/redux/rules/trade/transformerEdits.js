@@ -33,13 +33,21 @@ export function applyTransformerEdits(build, edited) {
   return { project: withTransformers(build.project, transformers), numberFor };
 }
 
-/** A line for each recorded rating that the edit changes. */
+/** A line for each recorded rating that the edit changes or removes, and for what replaces it. */
 export function ratingChanges(project, edited) {
   const saved = transformersOf(project);
-  return edited.flatMap((one, i) => {
-    const was = saved[one.was - 1];
-    if (!was || !ratingMovedFrom(was, one)) return [];
-    const name = edited.length > 1 ? transformerName(i + 1) : 'Transformer';
-    return `${name}: ${formatRating(was)} to ${formatRating(one) || 'not recorded'}`;
+  const nameOf = (list, i) => (list.length > 1 ? transformerName(i + 1) : 'Transformer');
+  const removed = saved.flatMap((one, i) =>
+    formatRating(one) && !edited.some(({ was }) => was === i + 1)
+      ? `${nameOf(saved, i)} removed: ${formatRating(one)}`
+      : [],
+  );
+  const changed = edited.flatMap((one, i) => {
+    const [was, rating] = [saved[one.was - 1], formatRating(one) || 'not recorded'];
+    if (!was) return removed.length > 0 ? `${nameOf(edited, i)} added: ${rating}` : [];
+    return ratingMovedFrom(was, one)
+      ? `${nameOf(edited, i)}: ${formatRating(was)} to ${rating}`
+      : [];
   });
+  return [...removed, ...changed];
 }

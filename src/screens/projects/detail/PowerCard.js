@@ -12,7 +12,8 @@ import { lengthOf } from '../../../redux/rules/trade/segments';
 import { latestMeasured } from '../../../redux/rules/trade/service';
 import { transformerName } from '../../../redux/rules/trade/transformers';
 import { selectSettings } from '../../../redux/selectors/workshop';
-import { TransformerCell, Warning } from './TransformerCell';
+import { Warning } from '../Circuit';
+import { TransformerCell } from './TransformerCell';
 
 const HELP =
   'Footage is what overloads a neon transformer, so it stands against the maximum on the maker’s chart. Headroom compares your estimated load with the nameplate mA, which is the short-circuit current. Neither replaces a test of the finished sign.';

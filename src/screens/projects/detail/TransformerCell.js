@@ -10,13 +10,11 @@ import { formatAmount } from '../../../redux/rules/format/numbers';
 import { RECHECK } from '../../../redux/rules/trade/maximum';
 import { loneLoadOf } from '../../../redux/rules/trade/power';
 import { RATING_FIELDS, transformerName } from '../../../redux/rules/trade/transformers';
-import { Circuit } from '../Circuit';
+import { Circuit, Warning } from '../Circuit';
 
 const styles = StyleSheet.create({
   links: { columnGap: SCALES.space.l, marginTop: -SCALES.space.s, marginBottom: -SCALES.space.m },
 });
-
-export const Warning = (props) => <Text variant="label" tone="warning" {...props} />;
 
 /** [field, label] for the figures that a transformer most lacks. */
 function missingFigures(transformer) {

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Text } from '../../../components/Text';
 import { RadioField, UnitRadios } from '../../../components/fields/RadioField';
@@ -7,7 +8,8 @@ import { useInput, useLiveFields } from '../../../hooks/useRecordForm';
 import { counted } from '../../../redux/rules/format/text';
 import { feetBeside } from '../../../redux/rules/input/codecs';
 import { LENGTH_UNITS } from '../../../redux/rules/records/vocabulary';
-import { mismatchesOf } from '../../../redux/rules/trade/hardwareMatch';
+import { mismatchesOf, unrecordedTransformers } from '../../../redux/rules/trade/hardwareMatch';
+import { RECHECK } from '../../../redux/rules/trade/maximum';
 import { circuitOf } from '../../../redux/rules/trade/power';
 import { inLayoutOrder, sectionCountOf, sectionMatesOf } from '../../../redux/rules/trade/segments';
 import {
@@ -19,7 +21,7 @@ import { selectRecord } from '../../../redux/selectors/workshop';
 import { Input } from '../../shared/forms/Input';
 import { RecordField } from '../../shared/forms/RecordField';
 import { followUnit } from '../../shared/forms/units';
-import { Circuit } from '../Circuit';
+import { Circuit, Warning } from '../Circuit';
 
 /** The segment's transformer as it will stand once the form is saved. */
 export function LiveCircuit({ form, build, lastSaved }) {
@@ -36,31 +38,39 @@ export function LiveCircuit({ form, build, lastSaved }) {
   );
   const typed = { position: form.record.position ?? Infinity, sectionNumber: 0, ...live, tube };
   const segments = inLayoutOrder(live.lengthFt ? [...others, typed] : others);
+  const transformer = transformers[number - 1];
+  const doubt = unrecordedTransformers(build) ?? (transformer.maxFtUnchecked && RECHECK);
   return (
     <Group>
       <Cell>
         <Circuit
-          circuit={circuitOf(transformers[number - 1], segments, number)}
+          circuit={circuitOf(transformer, segments, number)}
           isNumbered={transformers.length > 1}
+          isInDoubt={doubt}
         >
           <Text role={lastSaved ? 'status' : undefined} variant="small" tone="muted">
             {lastSaved || counted(sectionCountOf(segments), 'section')}
           </Text>
         </Circuit>
+        {doubt && <Warning>{doubt}</Warning>}
       </Cell>
     </Group>
   );
 }
 
+// On a narrower phone they go under the length, which they would squeeze.
+const WIDTH_WITH_ROOM_FOR_FEET = 360;
+
 export function LengthInput({ form }) {
   const [text, unit] = useInput(form, ['lengthFt', 'unit']);
   const { lengthFt } = form.read({ lengthFt: text, unit }).fields;
+  const isNarrow = useWindowDimensions().width < WIDTH_WITH_ROOM_FOR_FEET;
   return (
     <Input
       name="lengthFt"
       label="Length"
       keyboard="figures"
-      unit={feetBeside(text, unit, lengthFt)}
+      {...{ [isNarrow ? 'hint' : 'unit']: feetBeside(text, unit, lengthFt) }}
       after={
         <Input
           name="unit"
