@@ -44,10 +44,32 @@ test('a reload keeps the page, over the screens that lead to it', async () => {
   await app.see('Arrow');
 });
 
+test('Back closes a picker, and a reload there opens its form', async () => {
+  await app.tapEach('Arrow', 'Shaft', 'Tube');
+  await back();
+  await app.see('Edit segment');
+  await app.tap('Tube');
+  await app.page.reload();
+  await app.see('Edit segment');
+});
+
+test('no dialog outlives its screen', async () => {
+  await app.tapEach('Arrow', 'Shaft');
+  await app.type('Label', 'Tail');
+  for (let presses = 0; presses < 2; presses++) {
+    await back();
+    await app.page.waitForTimeout(400);
+  }
+  await app.tap('Keep editing');
+  await app.seeNo('Discard your changes?');
+  await app.tapEach('Cancel', 'Discard', 'Delete');
+  await back();
+  await app.seeNo('Delete project');
+});
+
 test.each([
   ['project', 'This record was deleted'],
   ['project?id=gone', 'This record was deleted'],
-  ['choose?collection=tubes', 'Arrow'],
   ['nowhere', 'Arrow'],
 ])('the address /%s shows: %s', async (path, text) => {
   await app.page.goto(new URL(`/${path}`, app.page.url()).href);

@@ -73,3 +73,18 @@ test('a long press chooses a segment, and four still taps move it four places', 
   await tapQuickly(app, 'Move down', { times: 4 });
   expect(await storedOrder()).toEqual([1, 3, 4, 5, 6, 2, 7].map((n) => `Part ${n}`));
 });
+
+test('the chosen row stays in view, from a long press far down and as it moves', async () => {
+  await openSign(30, { hasTouch: true });
+  await app.page.mouse.move(100, 500);
+  await app.page.mouse.wheel(0, 1200);
+  await app.page.waitForTimeout(600);
+  await POINTERS.finger.down(await centreOf(await app.control('Part 22')));
+  await app.see('Done');
+  await POINTERS.finger.up();
+  await tapQuickly(app, 'Move down', { times: 4 });
+  await app.page.waitForTimeout(600);
+  const { y } = await app.page.getByLabel('Drag Part 22', { exact: true }).boundingBox();
+  expect(y).toBeGreaterThan(56);
+  expect(y).toBeLessThan(740);
+});

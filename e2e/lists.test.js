@@ -135,3 +135,15 @@ test('after a search, the rows are read in the order that they are shown', async
   await app.type('Search tubes', 'red');
   expect(await app.texts(/ mm$/)).toEqual(['Ruby Red, 12 mm', 'Blue, 12 mm']);
 });
+
+test('so are rows that were added at the top', async () => {
+  await app.launch();
+  await app.open('Service Log');
+  for (const Notes of ['Visit 1', 'Visit 2', 'Visit 3']) {
+    await app.tap('Add service entry');
+    await app.fill({ Notes });
+    await app.tap('Save');
+  }
+  await app.see('Visit 3');
+  expect(await app.texts(/^Visit/)).toEqual(['Visit 3', 'Visit 2', 'Visit 1']);
+});

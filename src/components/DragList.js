@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { Icon } from './Icon';
 import { Inset } from './layout';
 import { touch } from './theme';
+import { useRowInView } from './useRowInView';
 
 // The library's own choice for Android's New Architecture, which it fails to detect.
 const EDGE_SCROLL = Platform.select({
@@ -27,12 +28,16 @@ export const DragHandle = ({ label }) => (
   </Sortable.Handle>
 );
 
-/** Rows that are dragged by their DragHandle. `onMove(from, to)` follows each drop. */
-export function DragList({ data, renderItem, onMove }) {
+/**
+ * Rows that are dragged by their DragHandle. `onMove(from, to)` follows each drop, and the row at
+ * `chosenIndex` is kept in view.
+ */
+export function DragList({ data, renderItem, chosenIndex, onMove }) {
   const scroller = useAnimatedRef();
   const [liftedKey, setLiftedKey] = useState(null);
+  const following = useRowInView(scroller, chosenIndex, data.length);
   return (
-    <Animated.ScrollView ref={scroller}>
+    <Animated.ScrollView ref={scroller} {...following}>
       <Inset>
         <Sortable.Grid
           {...{ data, renderItem }}

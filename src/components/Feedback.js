@@ -10,6 +10,7 @@ const FeedbackContext = createContext(null);
 /**
  * - `ask(question)` resolves with the chosen action's value.
  * - `confirm(question)` asks with one destructive action, named by `label`.
+ * - `cancelQuestions()` answers every open one with nothing.
  * - `toast(message)`, and `showFailure(message)`, which `clearFailure()` takes away.
  * - `showProgress({ label, share })`, or null to take it away.
  */
@@ -30,6 +31,11 @@ export function FeedbackProvider({ children }) {
       ask,
       confirm: ({ label, ...question }) =>
         ask({ ...question, actions: [{ label, value: true, kind: 'danger' }] }),
+      cancelQuestions: () =>
+        setQuestions((waiting) => {
+          waiting.forEach(({ resolve }) => resolve());
+          return waiting.length > 0 ? [] : waiting;
+        }),
       toast: (message) => setToast({ message }),
       showFailure: (message) => setToast({ message, isFailure: true }),
       clearFailure: () => setToast((shown) => (shown?.isFailure ? null : shown)),

@@ -48,8 +48,8 @@ export function List({ data, renderRow, restartOn, header, footer, empty }) {
     <FlashList
       ref={list}
       data={data}
-      // New keys on a restart, so that rows are reused in order: a browser reads them out in that.
-      keyExtractor={(item) => `${restartOn} ${item.id ?? item.heading}`}
+      // A row that moves gets a new key, so that views are reused in order: a browser reads in that.
+      keyExtractor={(item, index) => `${restartOn} ${index} ${item.id ?? item.heading}`}
       renderItem={({ item, index }) =>
         item.heading ? (
           <SectionHead title={item.heading} tone={item.isUrgent ? 'warning' : 'muted'} />

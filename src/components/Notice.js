@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { Text } from './Text';
-import { Column, Wrap } from './layout';
+import { Column, Row, Wrap } from './layout';
 import { radius, space } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -24,7 +24,7 @@ export function Notice({ title, message, isWarning, children }) {
         <Text variant="link">{title}</Text>
         {Boolean(message) && <Text variant="small">{message}</Text>}
       </Words>
-      {children}
+      {children && <Row gap="l">{children}</Row>}
     </Box>
   );
 }

@@ -7,7 +7,7 @@ const useStyles = themedStyles(({ colors, space, contentWidth }) => ({
   screen: { flex: 1, width: '100%', maxWidth: contentWidth, alignSelf: 'center' },
   header: {
     minHeight: 56,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFeedback } from '../components/Feedback';
+import { useOneAtATime } from './useOneAtATime';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /**
@@ -11,6 +12,7 @@ import { useUnloadWarning } from './useUnloadWarning';
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
+  const oneAtATime = useOneAtATime();
   const mayLeave = useRef(false);
   const saving = useRef(null);
   useUnloadWarning(hasChanges);
@@ -21,9 +23,7 @@ export function useDiscardGuard(hasChanges) {
     (navigate ?? navigation.goBack)();
   }
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const go = () => navigation.dispatch(data.action);
-    if (mayLeave.current) return go();
+  async function askThen(go) {
     const isSettled =
       (await saving.current) ||
       (await confirm({
@@ -32,7 +32,12 @@ export function useDiscardGuard(hasChanges) {
         label: 'Discard',
         cancelLabel: 'Keep editing',
       }));
-    return isSettled && leave(go);
+    if (isSettled) leave(go);
+  }
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    const go = () => navigation.dispatch(data.action);
+    return mayLeave.current ? go() : oneAtATime(askThen)(go);
   });
 
   function whileSaving(isSaved) {

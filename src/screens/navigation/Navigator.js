@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { useFeedback } from '../../components/Feedback';
 import { changedUnderFinger } from '../../components/taps/strayTouches';
 import { PickerScreen } from '../shared/forms/PickerScreen';
 import { HardwareDetailScreen } from '../hardware/HardwareDetailScreen';
@@ -81,18 +82,26 @@ const STACKED = {
 // Forms sit in a stack above the drawer, since the discard guard cannot see a drawer switch.
 export function Navigator({ initialState }) {
   const { colors, isDark } = useTheme();
+  const { cancelQuestions } = useFeedback();
   const theme = {
     ...DefaultTheme,
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
   };
+
+  function onMoved() {
+    changedUnderFinger();
+    // A browser's Back button works under a dialog, which must not outlive its screen.
+    cancelQuestions();
+  }
+
   return (
     <NavigationContainer
       theme={theme}
       initialState={initialState}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onStateChange={changedUnderFinger}
+      onStateChange={onMoved}
     >
       <Stack.Navigator {...STACK_PROPS}>
         {Object.entries(STACKED).map(([name, screen]) => (

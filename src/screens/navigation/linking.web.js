@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 
 // Ids go in the query, where any text is safe.
 const config = {
@@ -25,22 +25,26 @@ const config = {
     HardwareForm: 'hardware/edit',
     ServiceForm: 'service/entry',
     SafetyCopies: 'settings/copies',
-    Picker: 'choose',
   },
 };
 
-/** A project's own screens open over its page. A picker does not open, having lost its form. */
+/** A project's own screens open over its page. */
 function routesFor(route) {
   const id = route.params?.projectId;
   return [
     ...(id ? [{ name: 'ProjectDetail', params: { id } }] : []),
-    ...(route.name === 'Picker' ? [] : [{ ...route, params: route.params ?? {} }]),
+    { ...route, params: route.params ?? {} },
   ];
 }
 
 export const linking = {
   prefixes: [],
   config,
+  // A picker has the address of the screen beneath, since a reload would lose what it picks for.
+  getPathFromState(state, options) {
+    const isPicking = state.routes[state.index]?.name === 'Picker';
+    return getPathFromState(isPicking ? { ...state, index: state.index - 1 } : state, options);
+  },
   getStateFromPath(path, options) {
     const state = getStateFromPath(path, options);
     return state && { routes: state.routes.flatMap(routesFor) };

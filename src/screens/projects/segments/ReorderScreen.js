@@ -91,6 +91,7 @@ export function ReorderScreen({ navigation, route }) {
         renderItem={({ item }) => (
           <SegmentTile {...item} isChosen={item.id === chosenId} onChoose={setChosenId} />
         )}
+        chosenIndex={place}
         onMove={move}
       />
     </PushedScreen>

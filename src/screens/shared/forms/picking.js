@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 
-// Kept out of the route, whose parameters are its address in a browser.
+// Kept out of the route, whose parameters must be plain data.
 let takePick = null;
 
 /** Opens the picker on { collection, projectId, chosenId }. `onPicked` gets the id, if one is. */
