@@ -1,13 +1,12 @@
 import { projectIdsUsing } from '../rules/records/references';
 import { manufacturersOf } from '../rules/trade/library';
 import { hardwareOrder, newestCreatedFirst, tubeOrder } from '../rules/trade/order';
-import { where } from '../storage/lookup';
+import { flatten, where } from '../storage/lookup';
 import { createSortedView } from './sortedView';
 import { createSelector } from './workshop';
 
 const tubesInOrder = createSortedView(tubeOrder);
 const hardwareInOrder = createSortedView(hardwareOrder);
-const projectsInOrder = createSortedView(newestCreatedFirst);
 
 export const selectTubes = (state) => tubesInOrder(state.workshop.tubes);
 export const selectHardware = (state) => hardwareInOrder(state.workshop.hardware);
@@ -26,6 +25,8 @@ export const selectProjectsUsing = createSelector(
   (projects, segments, projectHardware, collection, id) => {
     const find = (...query) => where({ segments, projectHardware }, ...query);
     const users = projectIdsUsing(collection, id, find);
-    return projectsInOrder(projects).filter((project) => users.has(project.id));
+    return flatten(projects)
+      .filter((project) => users.has(project.id))
+      .sort(newestCreatedFirst);
   },
 );

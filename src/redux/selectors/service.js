@@ -16,8 +16,8 @@ export const selectServiceLog = createSelector(
   filterEntries,
 );
 
-export const selectEntryCountFor = (state, field, id) =>
-  where(state.workshop, 'serviceEntries', field, id).length;
+export const selectEntryCountOfTube = (state, id) =>
+  where(state.workshop, 'serviceEntries', 'tubeId', id).length;
 
 export const selectLastGaugeUnit = (state) =>
   lastGaugeUnit(list(state.workshop, 'serviceEntries')) ?? selectSettings(state).pressureUnit;

@@ -3,9 +3,8 @@ import { Swatch } from '../../components/Swatch';
 import { swatchOf } from '../../redux/rules/trade/swatches';
 import { GASES } from '../../redux/rules/records/vocabulary';
 import { formatAmount } from '../../redux/rules/format/numbers';
-import { counted, joinParts } from '../../redux/rules/format/text';
+import { joinParts } from '../../redux/rules/format/text';
 import { formatPressure } from '../../redux/rules/format/units';
-import { selectEntryCountFor } from '../../redux/selectors/service';
 import { selectRecord, selectSettings } from '../../redux/selectors/workshop';
 import { LibraryDetail } from '../shared/library/LibraryDetail';
 import { DeletedScreen } from '../shared/frames';
@@ -13,7 +12,6 @@ import { DeletedScreen } from '../shared/frames';
 export function TubeDetailScreen({ route }) {
   const { id } = route.params;
   const tube = useSelector((state) => selectRecord(state, 'tubes', id));
-  const entryCount = useSelector((state) => selectEntryCountFor(state, 'tubeId', id));
   const { pressureUnit } = useSelector(selectSettings);
   if (!tube) return <DeletedScreen title="Tube" />;
   return (
@@ -31,11 +29,6 @@ export function TubeDetailScreen({ route }) {
         'Fill pressure': tube.pressureTorr && formatPressure(tube.pressureTorr, pressureUnit),
         Coating: tube.coating,
       }}
-      ifDeleted={
-        entryCount > 0
-          ? `No project uses it. ${counted(entryCount, 'service entry')} will lose the link to it.`
-          : undefined
-      }
     />
   );
 }

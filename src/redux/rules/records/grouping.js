@@ -2,19 +2,14 @@ const RECORDS_PER_STEP = 1000;
 
 /** Adds the records to a map from each value of `field` to the records that have it. */
 export function groupBy(records, field, groups = new Map()) {
-  let lastValue;
-  let group;
-  for (let i = 0; i < records.length; i++) {
-    const record = records[i];
-    const value = record[field];
+  // A project's records mostly stand together, so they are taken a run at a time.
+  for (let start = 0, end = 0, count = records.length; start < count; start = end) {
+    const value = records[start][field];
+    while (++end < count && records[end][field] === value);
     if (value == null) continue;
-    // A project's records mostly stand together, which spares most look-ups.
-    if (value !== lastValue) {
-      lastValue = value;
-      group = groups.get(value);
-      if (!group) groups.set(value, (group = []));
-    }
-    group.push(record);
+    const group = groups.get(value);
+    if (group) for (let i = start; i < end; i++) group.push(records[i]);
+    else groups.set(value, records.slice(start, end));
   }
   return groups;
 }

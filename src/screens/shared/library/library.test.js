@@ -1,5 +1,5 @@
 import { app } from '../../../../testing/phoneDriver';
-import { WITH_SHAFT, aHardwareItem, aTube, recordsOf } from '../../../../testing/records';
+import { WITH_SHAFT, aHardwareItem, aTube, anEntry, recordsOf } from '../../../../testing/records';
 
 test('Save as new leaves a finished build with its tube', async () => {
   await app.openArrow({}, WITH_SHAFT);
@@ -129,4 +129,18 @@ test('a swatch changes without a question, and 40 mbar names the limit that it p
   expect((await app.stored()).tubes).toMatchObject([{ swatch: 'pink' }]);
   await app.type('Fill pressure', '40');
   await app.see(/^Over 30 torr \(39.997 mbar\) is unusual/);
+});
+
+test('deleting a tube says that its entries lose the link, and they keep its name', async () => {
+  await app.launch(
+    recordsOf({ tubes: [aTube('Ruby')], serviceEntries: [anEntry('fill', { tubeId: 'Ruby' })] }),
+  );
+  await app.open('Tube Library');
+  await app.tapEach('Ruby', 'Delete');
+  await app.see('No project uses it. 1 service entry will lose the link to it.');
+  await app.tap('Delete tube');
+  expect(await app.stored()).toMatchObject({
+    tubes: [],
+    serviceEntries: [{ tubeId: null, formerSubject: 'Ruby, 12 mm' }],
+  });
 });
