@@ -3,9 +3,9 @@ import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { DragHandle, DragList } from '../../../components/DragList';
-import { Text } from '../../../components/Text';
+import { BAR_TEXT_SCALE, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { Fill, Row } from '../../../components/layout';
+import { Row } from '../../../components/layout';
 import { radius, space } from '../../../components/theme';
 import { useCommand } from '../../../hooks/useCommand';
 import { moveSegment } from '../../../redux/commands/segments';
@@ -29,6 +29,11 @@ const Choice = styled(Touchable)`
   justify-content: space-between;
   gap: ${space('s')};
   padding-left: ${space('l')};
+`;
+
+const Move = styled(Button)`
+  flex-grow: 1;
+  flex-shrink: 1;
 `;
 
 const SegmentTile = ({ id, label, lengthFt, isChosen, onChoose }) => (
@@ -64,15 +69,14 @@ export function ReorderScreen({ navigation, route }) {
   }
 
   const moveButton = (icon, to) => (
-    <Fill>
-      <Button
-        staysPut
-        icon={icon}
-        label={`Move ${icon}`}
-        disabled={place < 0 || !shown[to]}
-        onPress={() => move(place, to)}
-      />
-    </Fill>
+    <Move
+      staysPut
+      maxScale={BAR_TEXT_SCALE}
+      icon={icon}
+      label={`Move ${icon}`}
+      disabled={place < 0 || !shown[to]}
+      onPress={() => move(place, to)}
+    />
   );
 
   return (
