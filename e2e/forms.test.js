@@ -13,3 +13,12 @@ test('a first tap on the top of Inches lands, although it leaves the empty Label
   await app.seeNo('New segment');
   expect((await app.stored()).segments).toMatchObject([{ lengthFt: 2 }]);
 });
+
+test('Next moves to Length at once, before any key that follows it', async () => {
+  await app.launch(recordsOf({ projects: [aProject('Arrow')] }));
+  await app.tapEach('Arrow', 'Add segment');
+  const focused = await app.page.evaluate(`
+    document.activeElement.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+    document.activeElement.ariaLabel`);
+  expect(focused).toBe('Length');
+});

@@ -35,12 +35,21 @@ export function useRecordForm(opening, describe) {
     return { ...opened, ...describe(opened.record, store.getState()) };
   }
   const [opened, setOpened] = useState(() => open(opening));
-  const { control, getValues, getFieldState, setValue, setFocus, trigger, reset, handleSubmit } =
-    useForm({ mode: 'onTouched', defaultValues: opened.inputs, context: opened.read, resolver });
+  const [elements] = useState(() => new Map());
+  const { control, getValues, getFieldState, setValue, trigger, reset, handleSubmit } = useForm({
+    mode: 'onTouched',
+    defaultValues: opened.inputs,
+    context: opened.read,
+    resolver,
+  });
 
   return {
     ...opened,
-    ...{ control, getValues, getFieldState, setFocus, handleSubmit },
+    ...{ control, getValues, getFieldState, handleSubmit },
+
+    // The library's own setFocus waits a turn, and keys already pressed would land in the old field.
+    keepElement: (name, element) => void elements.set(name, element),
+    setFocus: (name) => elements.get(name)?.focus(),
 
     /** Sets an input for the user, and takes away an error that this mends. */
     fill(name, input) {

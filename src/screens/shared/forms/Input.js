@@ -7,7 +7,7 @@ export const FormContext = createContext(null);
 
 /** Binds a field component, by default a text field, to the form's input of that name. */
 export function Input({ name, as, onChanged, ...props }) {
-  const { control, getFieldState } = useContext(FormContext);
+  const { control, getFieldState, keepElement } = useContext(FormContext);
   const {
     field: { value, onChange, onBlur, ref },
     fieldState: { error },
@@ -16,7 +16,11 @@ export function Input({ name, as, onChanged, ...props }) {
 
   return (
     <Control
-      {...{ value, ref }}
+      value={value}
+      ref={(element) => {
+        ref(element);
+        keepElement(name, element);
+      }}
       error={error?.message}
       onChange={(entered) => {
         onChange(entered);
