@@ -70,6 +70,8 @@ export const backupOf = ({ settings, ...lists }) => ({
   settings: settings[0],
 });
 
+export const undated = ({ schemaVersion, exportedAt, ...contents }) => contents;
+
 /** Glass for a project named Arrow. */
 export const WITH_SHAFT = {
   tubes: [aTube('Ruby')],

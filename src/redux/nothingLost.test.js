@@ -1,3 +1,5 @@
+import frozenBackup from '../../testing/fixtures/format-1/backup.json';
+import frozenDocuments from '../../testing/fixtures/format-1/documents.json';
 import sample from '../../testing/fixtures/sample-backup.json';
 import { createRandom, documentsOf, generateRecords } from '../../testing/generator';
 import { recordsIn } from '../../testing/memoryStorage';
@@ -112,6 +114,23 @@ const COMMANDS = {
 let start;
 beforeAll(async () => {
   start = documentsOf(smallWorkshop(1), SMALL_PAGES);
+});
+
+describe('format 1', () => {
+  test('stored documents open with every record of their backup', async () => {
+    const backup = JSON.parse(await exported(await launch(frozenDocuments)));
+    expect(backup).toEqual({ ...frozenBackup, schemaVersion: 2, exportedAt: NOW });
+  });
+
+  test.each([
+    ['frozen', frozenBackup],
+    ['sample', sample],
+  ])('the %s backup imports and exports with the same records', async (name, backup) => {
+    const app = await launch();
+    await app.dispatch(importText(JSON.stringify(backup)));
+    const text = await exported(await launch(app.storage.documents()));
+    expect(JSON.parse(text)).toEqual({ ...backup, schemaVersion: 2, exportedAt: NOW });
+  });
 });
 
 test('overlapping saves are all kept', async () => {

@@ -5,6 +5,7 @@ import firstDocuments from '../../testing/fixtures/format-1/documents.json';
 import secondBackup from '../../testing/fixtures/format-2/backup.json';
 import secondDocuments from '../../testing/fixtures/format-2/documents.json';
 import { app } from '../../testing/phoneDriver';
+import { undated } from '../../testing/records';
 
 const RECHECK = 'Recheck the maximum footage';
 
@@ -26,8 +27,6 @@ async function seeOnPage(name, texts) {
   await app.tap(name);
   for (const text of texts) await app.see(text);
 }
-
-const undated = ({ schemaVersion, exportedAt, ...contents }) => contents;
 
 async function expectExportOf(backup) {
   await app.open('Settings');

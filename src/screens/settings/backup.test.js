@@ -3,9 +3,7 @@ import documents from '../../../testing/fixtures/format-1/documents.json';
 import sample from '../../../testing/fixtures/sample-backup.json';
 import { phone } from '../../../testing/fakePhone';
 import { app } from '../../../testing/phoneDriver';
-import { aProject, anEntry, backupOf, recordsOf } from '../../../testing/records';
-
-const undated = ({ schemaVersion, exportedAt, ...contents }) => contents;
+import { aProject, anEntry, backupOf, recordsOf, undated } from '../../../testing/records';
 
 async function openSettings() {
   await app.launch(recordsOf({ projects: [aProject('Arrow')] }));
