@@ -63,8 +63,7 @@ export function createSafetyCopies({ folder, clock, report }) {
   }
 
   /** Runs the import's checks on the first copy of each day, and of each launch, which reads anew. */
-  async function checkNewest(workshop) {
-    const [newest] = await list();
+  async function checkNewest([newest], workshop) {
     if (newest.isChecked || newest.day === checkedDay) return;
     flaw = await flawIn(workshop, stopIfCancelled);
     report({ flaw });
@@ -73,8 +72,8 @@ export function createSafetyCopies({ folder, clock, report }) {
     checkedDay = newest.day;
   }
 
-  async function prune() {
-    for (const { name } of copiesToDrop(await list(), localDay(clock()))) await folder.remove(name);
+  async function prune(copies) {
+    for (const { name } of copiesToDrop(copies, localDay(clock()))) await folder.remove(name);
   }
 
   async function take({ workshop, revision, version }, reason) {
@@ -83,10 +82,11 @@ export function createSafetyCopies({ folder, clock, report }) {
       const pieces = backupPieces(workshop, clock(), version);
       await write(pieces, { reason, revision, counts: countsOf(workshop) });
     }
+    const copies = await list();
     // A launch waits for an upgrade, and the copy that follows it is checked instead.
-    if (reason !== 'upgrade') await checkNewest(workshop);
+    if (reason !== 'upgrade') await checkNewest(copies, workshop);
     // Not before a restore, which may fail, or prove to be of the wrong copy.
-    if (reason === 'change' && !flaw) await prune();
+    if (reason === 'change' && !flaw) await prune(copies);
     await list();
   }
 

@@ -3,11 +3,19 @@ import { Swatch } from '../../components/Swatch';
 import { swatchOf } from '../../redux/rules/trade/swatches';
 import { GASES } from '../../redux/rules/records/vocabulary';
 import { formatAmount } from '../../redux/rules/format/numbers';
-import { joinParts } from '../../redux/rules/format/text';
+import { counted, joinParts } from '../../redux/rules/format/text';
 import { formatPressure } from '../../redux/rules/format/units';
+import { selectEntryCountOfTube } from '../../redux/selectors/service';
 import { selectRecord, selectSettings } from '../../redux/selectors/workshop';
 import { LibraryDetail } from '../shared/library/LibraryDetail';
 import { DeletedScreen } from '../shared/frames';
+
+function describeLostLinks(state, id) {
+  const count = selectEntryCountOfTube(state, id);
+  return count > 0
+    ? `No project uses it. ${counted(count, 'service entry')} will lose the link to it.`
+    : null;
+}
 
 export function TubeDetailScreen({ route }) {
   const { id } = route.params;
@@ -29,6 +37,7 @@ export function TubeDetailScreen({ route }) {
         'Fill pressure': tube.pressureTorr && formatPressure(tube.pressureTorr, pressureUnit),
         Coating: tube.coating,
       }}
+      ifDeleted={(state) => describeLostLinks(state, id)}
     />
   );
 }

@@ -29,7 +29,7 @@ function* parseJson(fileText) {
   const text = /^\s/.test(fileText.charAt(0)) ? fileText.trim() : fileText;
   if (text === '') throw emptyFile();
   yield* checkNesting(text);
-  // UTF-16 without a byte-order mark decodes as UTF-8 with NULs between the letters.
+  // A brace alone is not enough: RTF opens with one, and so does UTF-16 read as UTF-8.
   if (!/^\{\s*("|$)/.test(text)) throw notUtf8Json(text);
   try {
     return JSON.parse(text);

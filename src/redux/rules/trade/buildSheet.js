@@ -7,7 +7,7 @@ import { RECHECK } from './maximum';
 import { circuitsOf, loneLoadOf } from './power';
 import { glassTotalsOf, lengthOf, sectionCountOf, sectionsOf } from './segments';
 import { describeInstallation } from './status';
-import { formatRating, transformerName } from './transformers';
+import { formatRating, nameAmong } from './transformers';
 
 const warning = (text) => ({ kind: 'warning', text });
 
@@ -45,7 +45,7 @@ export function buildSheetOf(build, { title, settings, includesNotes }) {
 
   const circuitBlock = ({ number, transformer, load, footage, ...circuit }) => [
     {
-      text: circuits.length > 1 ? transformerName(number) : 'Transformer',
+      text: nameAmong(circuits.length, number),
       figure: formatRating(transformer) || 'No rating',
       details: [
         `Footage ${footage.figures}`,

@@ -4,25 +4,25 @@ import { groupBy } from '../records/grouping';
 import { amountChange, change, hardwareChange, notesChange, tubeChange } from './changes';
 import { REMOVED, pairTransformers, pairUp, renumbered } from './pairing';
 import { lengthOf } from './segments';
-import { formatRating, transformerName, transformerNumberOf } from './transformers';
+import { formatRating, nameAmong, transformerName, transformerNumberOf } from './transformers';
 
 const MOST_NAMED = 3;
 
 const line = (label, how) => how && `${label}: ${how}`;
 
 function transformerDifferences({ pairs, added, removed }) {
-  const isOnly = pairs.length + added.length + removed.length === 1;
+  const count = pairs.length + added.length + removed.length;
   const whole = (verb) => (one) =>
     line(`${transformerName(one.number)} ${verb}`, formatRating(one) || 'no rating');
   const changed = pairs.flatMap(({ was, is }) => {
-    const name = transformerName(is.number);
+    const name = nameAmong(count, is.number);
     const figure = (label, field, unit) =>
       line(
-        isOnly ? capitalise(label) : `${name} ${label}`,
+        count > 1 ? `${name} ${label}` : capitalise(label),
         amountChange(was[field], is[field], unit),
       );
     return [
-      line(isOnly ? 'Transformer' : name, change(formatRating(was), formatRating(is))),
+      line(name, change(formatRating(was), formatRating(is))),
       figure('maximum footage', 'transformerMaxFt', 'ft'),
       figure('load', 'estimatedLoadMa', 'mA'),
     ];

@@ -1,9 +1,9 @@
 import { isUncheckedAfter, keepsMaximum, marked, numbersWithOtherGlass } from './maximum';
 import {
   formatRating,
+  nameAmong,
   onTransformer,
   ratingMovedFrom,
-  transformerName,
   transformerNumberOf,
   transformersOf,
   withTransformers,
@@ -36,18 +36,16 @@ export function applyTransformerEdits(build, edited) {
 /** A line for each recorded rating that the edit changes or removes, and for what replaces it. */
 export function ratingChanges(project, edited) {
   const saved = transformersOf(project);
-  const nameOf = (list, i) => (list.length > 1 ? transformerName(i + 1) : 'Transformer');
   const removed = saved.flatMap((one, i) =>
     formatRating(one) && !edited.some(({ was }) => was === i + 1)
-      ? `${nameOf(saved, i)} removed: ${formatRating(one)}`
+      ? `${nameAmong(saved.length, i + 1)} removed: ${formatRating(one)}`
       : [],
   );
   const changed = edited.flatMap((one, i) => {
     const [was, rating] = [saved[one.was - 1], formatRating(one) || 'not recorded'];
-    if (!was) return removed.length > 0 ? `${nameOf(edited, i)} added: ${rating}` : [];
-    return ratingMovedFrom(was, one)
-      ? `${nameOf(edited, i)}: ${formatRating(was)} to ${rating}`
-      : [];
+    const name = nameAmong(edited.length, i + 1);
+    if (!was) return removed.length > 0 ? `${name} added: ${rating}` : [];
+    return ratingMovedFrom(was, one) ? `${name}: ${formatRating(was)} to ${rating}` : [];
   });
   return [...removed, ...changed];
 }

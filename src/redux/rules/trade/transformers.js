@@ -39,6 +39,9 @@ export const onTransformer = (segment, number) => ({
 
 export const transformerName = (number) => `Transformer ${number}`;
 
+/** A sign's only transformer needs no number. */
+export const nameAmong = (count, number) => (count > 1 ? transformerName(number) : 'Transformer');
+
 export const hasRating = ({ transformerKv, transformerMa }) =>
   transformerKv != null && transformerMa != null;
 

@@ -8,17 +8,16 @@ import { Text } from '../../../components/Text';
 import { Cell, Group, Row, Stack } from '../../../components/layout';
 import { useCommand } from '../../../hooks/useCommand';
 import { deleteLibraryItem } from '../../../redux/commands/library';
-import { counted, quoted } from '../../../redux/rules/format/text';
+import { quoted } from '../../../redux/rules/format/text';
 import { COLLECTIONS } from '../../../redux/rules/records/collections';
 import { PROJECTS_NAMED, inUseMessage } from '../../../redux/rules/trade/library';
 import { selectProjectTitle } from '../../../redux/selectors/families';
 import { selectProjectsUsing } from '../../../redux/selectors/library';
-import { selectEntryCountOfTube } from '../../../redux/selectors/service';
 import { ProjectRow, useOpenProject } from '../ProjectRow';
 import { PushedScreen } from '../frames';
 
-/** A tube or hardware item, with the projects that use it. */
-export function LibraryDetail({ collection, item, title, mark, facts, formScreen }) {
+/** A tube or hardware item, with the projects that use it. `ifDeleted(state)` says what else changes. */
+export function LibraryDetail({ collection, item, title, mark, facts, formScreen, ifDeleted }) {
   const navigation = useNavigation();
   const store = useStore();
   const openProject = useOpenProject();
@@ -41,12 +40,9 @@ export function LibraryDetail({ collection, item, title, mark, facts, formScreen
   }
 
   async function remove() {
-    const entries = collection === 'tubes' ? selectEntryCountOfTube(store.getState(), item.id) : 0;
-    const loss =
-      entries > 0 ? ` ${counted(entries, 'service entry')} will lose the link to it.` : '';
     const isConfirmed = await confirm({
       title: `Delete ${quoted(item[titleField])}?`,
-      message: `No project uses it.${loss}`,
+      message: ifDeleted?.(store.getState()) ?? 'No project uses it.',
       label: `Delete ${noun}`,
     });
     const command = deleteLibraryItem({ collection, id: item.id });
